@@ -4,6 +4,22 @@ export interface GeoPoint {
   lon: number;
 }
 
+export type Axis = keyof GeoPoint;
+
+/** The largest magnitude of each axis, in degrees. */
+export const AXIS_LIMITS_DEG: Readonly<Record<Axis, number>> = { lat: 90, lon: 180 };
+
+export function isAxisValue(value: unknown, axis: Axis): boolean {
+  return typeof value === 'number' && Math.abs(value) <= AXIS_LIMITS_DEG[axis];
+}
+
+/** Validates untrusted data, such as a stored record or a route parameter. */
+export function isGeoPoint(value: unknown): value is GeoPoint {
+  if (typeof value !== 'object' || value === null) return false;
+  if (!('lat' in value && 'lon' in value)) return false;
+  return isAxisValue(value.lat, 'lat') && isAxisValue(value.lon, 'lon');
+}
+
 export function convertToRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
 }
