@@ -1,0 +1,28 @@
+export { CATEGORIES, findUnit, getCategory, getCategoryUnits, getUnit, UNITS } from './catalog';
+export { convertInput } from './convert';
+export { describeRate, describeUnitSize, formatAbsoluteZero } from './describe';
+export {
+  findSelectedFraction,
+  KITCHEN_FRACTIONS,
+  type KitchenFraction,
+  replaceFraction,
+  toggleSign,
+} from './editInput';
+export { groupDigits } from './formatNumber';
+export { formatMixedUnits } from './mixedUnits';
+export { normalizeNumberText } from './normalizeNumberText';
+export { MAX_EXPONENT, MAX_INPUT_LENGTH, parseApproximateNumber, parseNumber } from './parseNumber';
+export { findUnitInOtherCategory, searchUnits } from './search';
+export { UNIT_SOURCES } from './sources';
+export { findThousandsAmbiguity } from './thousandsAmbiguity';
+export type {
+  Category,
+  CategoryId,
+  ConversionRequest,
+  ConversionResult,
+  ConvertedValue,
+  InvalidInputReason,
+  TempMode,
+  Unit,
+  UnitSource,
+} from './types';

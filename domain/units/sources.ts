@@ -1,0 +1,60 @@
+import type { UnitSource } from './types';
+
+export const UNIT_SOURCES: readonly UnitSource[] = [
+  {
+    id: 'nist-sp-811',
+    title: 'NIST SP 811',
+    publisher: 'National Institute of Standards and Technology',
+    description: 'US, imperial and technical units',
+    url: 'https://www.nist.gov/pml/special-publication-811',
+  },
+  {
+    id: 'si-brochure',
+    title: 'SI Brochure',
+    publisher: 'International Bureau of Weights and Measures',
+    description: 'Metric units, prefixes and constants',
+    url: 'https://www.bipm.org/en/publications/si-brochure',
+  },
+  {
+    id: 'nist-survey-foot',
+    title: 'US Survey Foot: Revised Unit Conversion Factors',
+    publisher: 'National Institute of Standards and Technology',
+    description: 'Acres, chains and other land measures',
+    url: 'https://www.nist.gov/pml/us-surveyfoot/revised-unit-conversion-factors',
+  },
+  {
+    id: 'iec-80000-13',
+    title: 'IEC 80000-13',
+    publisher: 'International Electrotechnical Commission',
+    description: 'Bits, bytes and their prefixes',
+    url: 'https://www.iso.org/standard/31898.html',
+  },
+  {
+    id: 'uk-weights-and-measures-act',
+    title: 'Weights and Measures Act 1985',
+    publisher: 'UK Parliament',
+    description: 'The stone, dram, UK pint and UK quart',
+    url: 'https://www.legislation.gov.uk/ukpga/1985/72/schedule/1',
+  },
+  {
+    id: 'us-food-labeling',
+    title: '21 CFR 101.9',
+    publisher: 'US Food and Drug Administration',
+    description: 'The 240 mL cup on US food labels',
+    url: 'https://www.ecfr.gov/current/title-21/chapter-I/subchapter-B/part-101/subpart-A/section-101.9',
+  },
+  {
+    id: 'derived',
+    title: 'Combined units',
+    publisher: 'Worked out from the standards above',
+    description: 'Units such as UK mpg and miles per litre',
+    url: null,
+  },
+  {
+    id: 'convention',
+    title: 'Common conventions',
+    publisher: 'Everyday use',
+    description: 'Regional cups and spoons, calendar units and the hand',
+    url: null,
+  },
+];
