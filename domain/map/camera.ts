@@ -1,4 +1,3 @@
-import type { GeoPoint } from '../geo/geoPoint';
 import {
   calculateZoomForLength,
   convertToWorldLength,
@@ -6,6 +5,7 @@ import {
   projectToWorld,
   unprojectFromWorld,
 } from './webMercator';
+import type { GeoPoint } from '../geo/geoPoint';
 
 /** `center` is shown in the middle of the unpadded area; `zoom` is on Google's scale. */
 export interface MapCamera {
@@ -99,7 +99,8 @@ export function calculateCameraToFitPoints({
   points,
   ...viewport
 }: Viewport & { points: readonly GeoPoint[] }): MapCamera {
-  if (points.length === 0) throw new RangeError('points must not be empty');
+  const [firstPoint] = points;
+  if (!firstPoint) throw new RangeError('points must not be empty');
 
   const { width, height } = calculateUnpaddedSize(viewport);
   const worldPoints = points.map(projectToWorld);
@@ -109,11 +110,14 @@ export function calculateCameraToFitPoints({
     calculateZoomToFitInterval(xInterval, width),
     calculateZoomToFitInterval(yInterval, height),
   );
+  // The zoom is infinite when all points coincide.
+  if (!Number.isFinite(zoom)) return { center: firstPoint, zoom: SINGLE_POINT_ZOOM };
+
   return {
     center: unprojectFromWorld({
       x: xInterval.start + xInterval.length / 2,
       y: yInterval.start + yInterval.length / 2,
     }),
-    zoom: Number.isFinite(zoom) ? clampZoom(zoom) : SINGLE_POINT_ZOOM,
+    zoom: clampZoom(zoom),
   };
 }

@@ -23,6 +23,7 @@ export interface PinOverlay {
   color: string;
 }
 
+/** A canvas fills its parent view. */
 export interface MapCanvasProps {
   accessibilityLabel: string;
   colorScheme: ColorScheme;
@@ -30,7 +31,7 @@ export interface MapCanvasProps {
   initialCamera: MapCamera;
   /** The camera animates once for each new object, including one that is present on mount. */
   cameraTarget: CameraTarget | null;
-  /** Areas covered by other views. The camera center and the provider's logo stay inside them. */
+  /** Areas covered by other views. The camera center and the provider's logo stay clear of them. */
   padding: EdgePadding;
   position: PositionOverlay | null;
   pins: PinOverlay;
