@@ -9,6 +9,8 @@ const ZERO_CODE_POINTS = Object.values({
 });
 
 const NON_PRINTABLE_ASCII_PATTERN = /[^ -~]/;
+/** Unicode separates the integer part of a mixed number with a zero-width character. */
+const MIXED_NUMBER_SEPARATOR_PATTERN = /[\u200b-\u200d\u2060\u2064](?=\d+\u2044)/g;
 /** Soft hyphen, zero-width characters, direction marks and isolates, byte order mark. */
 const INVISIBLE_PATTERN = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
@@ -36,6 +38,7 @@ export function normalizeNumericText(text: string): string {
 
 function mapToAscii(text: string): string {
   return text
+    .replace(MIXED_NUMBER_SEPARATOR_PATTERN, ' ')
     .replace(INVISIBLE_PATTERN, '')
     .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
     .replace(MINUS_PATTERN, '-')

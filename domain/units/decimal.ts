@@ -1,4 +1,4 @@
-import { createRational, type Rational, roundQuotient } from './rational';
+import { createRational, getAbsoluteValue, type Rational } from './rational';
 
 /** A positive decimal number: `digits` "125" with `exponent` -2 is 1.25e-2. */
 export interface Decimal {
@@ -7,6 +7,12 @@ export interface Decimal {
   /** Power of ten of the first digit. */
   readonly exponent: number;
 }
+
+interface RoundedDecimal extends Decimal {
+  readonly isExact: boolean;
+}
+
+const ODD_DIGITS = '13579';
 
 const powersOfTen: bigint[] = [];
 
@@ -21,32 +27,58 @@ export function scaleByPowerOfTen(integer: bigint, exponent: number): Rational {
     : createRational(integer * getPowerOfTen(exponent));
 }
 
-function trimTrailingZeros(digits: string): string {
-  let length = digits.length;
-  while (digits[length - 1] === '0') {
-    length -= 1;
-  }
-  return digits.slice(0, length);
+/** Returns the power of ten of the first digit of `value`, or one less. */
+export function estimateExponent(value: Rational): number {
+  const { numerator, denominator } = getAbsoluteValue(value);
+  return numerator.toString().length - denominator.toString().length - 1;
 }
 
-/** Rounds a positive rational to `digitCount` significant digits, ties to even. */
-export function roundToDecimal(
-  { numerator, denominator }: Rational,
-  digitCount: number,
-): Decimal & { isExact: boolean } {
-  // The difference in length equals the exponent or exceeds it by one.
-  let exponent = numerator.toString().length - denominator.toString().length;
-  let dividend = exponent < 0 ? numerator * getPowerOfTen(-exponent) : numerator;
-  const divisor = exponent > 0 ? denominator * getPowerOfTen(exponent) : denominator;
-  if (dividend < divisor) {
-    dividend *= 10n;
-    exponent -= 1;
+/** Returns the length of the first `length` digits without any trailing run of `digit`. */
+function getTrimmedLength(digits: string, length: number, digit: string): number {
+  let trimmedLength = length;
+  while (trimmedLength > 0 && digits[trimmedLength - 1] === digit) {
+    trimmedLength -= 1;
   }
-  const { quotient, isExact } = roundQuotient(dividend * getPowerOfTen(digitCount - 1), divisor);
-  const digits = quotient.toString();
-  // Rounding 9.99… up adds a digit.
-  const carry = digits.length - digitCount;
-  return { digits: trimTrailingZeros(digits), exponent: exponent + carry, isExact };
+  return trimmedLength;
+}
+
+function roundUp(digits: string, digitCount: number, exponent: number): RoundedDecimal {
+  const lastIndex = getTrimmedLength(digits, digitCount, '9') - 1;
+  if (lastIndex < 0) {
+    return { digits: '1', exponent: exponent + 1, isExact: false };
+  }
+  const incrementedDigit = String.fromCharCode(digits.charCodeAt(lastIndex) + 1);
+  return { digits: digits.slice(0, lastIndex) + incrementedDigit, exponent, isExact: false };
+}
+
+/**
+ * Rounds a positive rational to `digitCount` significant digits, ties to even. `minExponent` is any
+ * lower bound on the power of ten of its first digit; it affects the speed and not the result.
+ */
+export function roundToDecimal(
+  value: Rational,
+  digitCount: number,
+  minExponent = estimateExponent(value),
+): RoundedDecimal {
+  // The scaled quotient has at least one digit more than is kept.
+  const shift = digitCount - minExponent;
+  const dividend = shift > 0 ? value.numerator * getPowerOfTen(shift) : value.numerator;
+  const divisor = shift < 0 ? value.denominator * getPowerOfTen(-shift) : value.denominator;
+  const digits = (dividend / divisor).toString();
+  const exponent = digits.length - 1 - shift;
+
+  const significantLength = getTrimmedLength(digits, digits.length, '0');
+  const terminates = significantLength <= digitCount + 1 && dividend % divisor === 0n;
+  const roundingDigit = digits.charAt(digitCount);
+  const isTie = terminates && roundingDigit === '5';
+  if (isTie ? ODD_DIGITS.includes(digits.charAt(digitCount - 1)) : roundingDigit >= '5') {
+    return roundUp(digits, digitCount, exponent);
+  }
+  return {
+    digits: digits.slice(0, getTrimmedLength(digits, Math.min(significantLength, digitCount), '0')),
+    exponent,
+    isExact: terminates && roundingDigit === '0',
+  };
 }
 
 export function formatPositional({ digits, exponent }: Decimal): string {

@@ -1,7 +1,7 @@
-import { normalizeNumericText } from '../text/normalizeNumericText';
 import { formatMixedNumberWithGlyph } from './fractions';
 import { MAX_INPUT_LENGTH, parseNumber } from './parseNumber';
 import { splitMixedNumber } from './rational';
+import { normalizeNumericText } from '../text/normalizeNumericText';
 
 export const KITCHEN_FRACTIONS = ['¼', '⅓', '½', '⅔', '¾'] as const;
 export type KitchenFraction = (typeof KITCHEN_FRACTIONS)[number];

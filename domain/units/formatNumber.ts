@@ -24,8 +24,8 @@ export function formatDecimal(decimal: Decimal): string {
   return isPositional ? formatPositional(decimal) : formatScientific(decimal, exponent);
 }
 
-/** The only rounding step of a conversion. */
-export function formatNumber(value: Rational): FormattedNumber {
+/** The only rounding step of a conversion. See `roundToDecimal` for `minExponent`. */
+export function formatNumber(value: Rational, minExponent?: number): FormattedNumber {
   if (value.denominator === 0n) {
     return { formattedValue: '∞', isExact: true };
   }
@@ -33,10 +33,10 @@ export function formatNumber(value: Rational): FormattedNumber {
     return { formattedValue: '0', isExact: true };
   }
   if (isNegative(value)) {
-    const { formattedValue, isExact } = formatNumber(negateRational(value));
+    const { formattedValue, isExact } = formatNumber(negateRational(value), minExponent);
     return { formattedValue: `-${formattedValue}`, isExact };
   }
-  const decimal = roundToDecimal(value, SIGNIFICANT_DIGIT_COUNT);
+  const decimal = roundToDecimal(value, SIGNIFICANT_DIGIT_COUNT, minExponent);
   return { formattedValue: formatDecimal(decimal), isExact: decimal.isExact };
 }
 

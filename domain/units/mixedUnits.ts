@@ -12,7 +12,7 @@ import {
   isLessThan,
   multiplyRationals,
   type Rational,
-  roundQuotient,
+  roundToDenominator,
   splitMixedNumber,
   subtractRationals,
   ZERO,
@@ -37,11 +37,6 @@ const MAX_AMOUNT = createRational(10_000n);
 /** The sizes in a set of measuring cups and spoons. */
 const KITCHEN_STEPS = ['0', '⅛', ...KITCHEN_FRACTIONS, '1'].map(resolveFactor);
 const KITCHEN_UNIT_ID_PATTERN = /^cooking\..*(?:cup|spoon)$/;
-
-function roundToDenominator(amount: Rational, denominator: bigint): Rational {
-  const { quotient } = roundQuotient(amount.numerator * denominator, amount.denominator);
-  return createRational(quotient, denominator);
-}
 
 function roundToKitchenStep(amount: Rational): Rational {
   const { integerPart, fraction } = splitMixedNumber(amount);

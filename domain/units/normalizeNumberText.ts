@@ -36,7 +36,7 @@ function formatCanonicalText(value: Rational): string {
     }
   }
   // Only a value entered as an improper fraction is left, and reducing it cannot lengthen it.
-  return sign + formatFraction(value);
+  return sign + formatFraction(getAbsoluteValue(value));
 }
 
 /**

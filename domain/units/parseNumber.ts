@@ -1,8 +1,8 @@
-import { normalizeNumericText } from '../text/normalizeNumericText';
 import { formatScientific, roundToDecimal, scaleByPowerOfTen } from './decimal';
 import { formatSign } from './formatNumber';
 import { expandFractionGlyph, expandSuperscriptFraction } from './fractions';
 import { createRational, getAbsoluteValue, negateRational, type Rational } from './rational';
+import { normalizeNumericText } from '../text/normalizeNumericText';
 
 export const MAX_INPUT_LENGTH = 64;
 export const MAX_EXPONENT = 300;
@@ -32,8 +32,8 @@ const APOSTROPHE_PATTERN = /[\u2018\u2019\u02bc]/g;
 
 /** Text is unfinished when up to one more digit group would make it a number. */
 const COMPLETION_SUFFIXES = ['9', '99', '999'];
-/** "1 2" and "1/0" could be completed too, but are more likely to be mistakes. */
-const LIKELY_MISTAKE_PATTERN = /^\d+ \d+$|\/ ?0+$/;
+/** "1 2", "5'10" and "1/0" could be completed too, but are more likely to be mistakes. */
+const LIKELY_MISTAKE_PATTERN = /^\d+[ ']\d*$|\/ ?0+$/;
 
 function parseDecimal(text: string): ParsedNumber | null {
   const exponentMatch = EXPONENT_PATTERN.exec(text);

@@ -13,6 +13,7 @@ export function createRational(numerator: bigint, denominator = 1n): Rational {
 
 export const ZERO = createRational(0n);
 export const ONE = createRational(1n);
+const HALF = createRational(1n, 2n);
 
 export function addRationals(left: Rational, right: Rational): Rational {
   return {
@@ -80,18 +81,11 @@ export function reduceRational(value: Rational): Rational {
   return { numerator: value.numerator / divisor, denominator: value.denominator / divisor };
 }
 
-/** Rounds a non-negative quotient to the nearest integer, ties to even. */
-export function roundQuotient(
-  dividend: bigint,
-  divisor: bigint,
-): { quotient: bigint; isExact: boolean } {
-  const quotient = dividend / divisor;
-  const remainder = dividend % divisor;
-  if (remainder === 0n) {
-    return { quotient, isExact: true };
-  }
-  const doubledRemainder = remainder + remainder;
-  const roundsUp =
-    doubledRemainder > divisor || (doubledRemainder === divisor && quotient % 2n === 1n);
-  return { quotient: roundsUp ? quotient + 1n : quotient, isExact: false };
+/** Rounds a non-negative `value` to the nearest multiple of 1/`denominator`, ties to even. */
+export function roundToDenominator(value: Rational, denominator: bigint): Rational {
+  const { integerPart, fraction } = splitMixedNumber(
+    multiplyRationals(value, createRational(denominator)),
+  );
+  const roundsUp = isEqual(fraction, HALF) ? integerPart % 2n === 1n : isLessThan(HALF, fraction);
+  return { numerator: roundsUp ? integerPart + 1n : integerPart, denominator };
 }

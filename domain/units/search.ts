@@ -1,6 +1,6 @@
-import { normalizeSearchText } from '../text/normalizeSearchText';
 import { getCategoryUnits, UNITS } from './catalog';
 import type { CategoryId, Unit } from './types';
+import { normalizeSearchText } from '../text/normalizeSearchText';
 
 /** A key is a term's words joined without spaces, so "fl. oz" and "floz" are equal. */
 interface SearchEntry {

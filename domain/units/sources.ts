@@ -27,7 +27,7 @@ export const UNIT_SOURCES: readonly UnitSource[] = [
     title: 'IEC 80000-13',
     publisher: 'International Electrotechnical Commission',
     description: 'Bits, bytes and their prefixes',
-    url: 'https://www.iso.org/standard/31898.html',
+    url: 'https://www.iso.org/standard/87648.html',
   },
   {
     id: 'uk-weights-and-measures-act',

@@ -1,5 +1,5 @@
-import { normalizeNumericText } from '../text/normalizeNumericText';
 import { normalizeNumberText } from './normalizeNumberText';
+import { normalizeNumericText } from '../text/normalizeNumericText';
 
 const AMBIGUOUS_PATTERN = /^[+-]? ?[1-9]\d{0,2}(?:,\d{3}|\.000)(?:e[+-]?\d+)?$/i;
 

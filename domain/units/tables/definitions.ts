@@ -1,5 +1,5 @@
 // Exact definitions that more than one category uses.
-import { divideFactors, multiplyFactors, raiseFactor } from './factor';
+import { multiplyFactors, raiseFactor } from './factor';
 
 export const MINUTE_IN_SECONDS = '60';
 export const HOUR_IN_SECONDS = multiplyFactors('60', MINUTE_IN_SECONDS);

@@ -1,16 +1,16 @@
-import type { UnitTable } from './defineTable';
-import { LENGTH_TABLE } from './length';
-import { WEIGHT_TABLE } from './weight';
 import { AREA_TABLE } from './area';
-import { VOLUME_TABLE } from './volume';
 import { COOKING_TABLE } from './cooking';
-import { TEMPERATURE_TABLE } from './temperature';
-import { SPEED_TABLE } from './speed';
-import { TIME_TABLE } from './time';
 import { DATA_TABLE } from './data';
-import { PRESSURE_TABLE } from './pressure';
+import type { UnitTable } from './defineTable';
 import { ENERGY_TABLE } from './energy';
 import { FUEL_ECONOMY_TABLE } from './fuelEconomy';
+import { LENGTH_TABLE } from './length';
+import { PRESSURE_TABLE } from './pressure';
+import { SPEED_TABLE } from './speed';
+import { TEMPERATURE_TABLE } from './temperature';
+import { TIME_TABLE } from './time';
+import { VOLUME_TABLE } from './volume';
+import { WEIGHT_TABLE } from './weight';
 
 /** In display order. */
 export const UNIT_TABLES: readonly UnitTable[] = [
