@@ -1,3 +1,20 @@
+export { type DraftEvaluation, evaluateDraft } from './draft/evaluateDraft';
+export { parseFieldPaste } from './draft/parseFieldPaste';
+export {
+  createDraftFromPoint,
+  createEmptyDraft,
+  DRAFT_FIELDS,
+  type DraftField,
+  type DraftHemispheres,
+  type PointDraft,
+} from './draft/pointDraft';
+export type { FieldError } from './draft/readField';
+export {
+  editDraftField,
+  setDraftHemisphere,
+  switchDraftFormat,
+  toggleDraftSign,
+} from './draft/updateDraft';
 export { formatBearing, getCompassLabel } from './formatBearing';
 export {
   COORDINATE_FORMATS,
@@ -10,6 +27,7 @@ export {
 export { formatDistances, formatShortDistance, type FormattedDistance } from './formatDistance';
 export { formatPointsAsCsv } from './formatPointsAsCsv';
 export {
+  type Axis,
   convertToDegrees,
   convertToRadians,
   type GeoPoint,
@@ -23,6 +41,8 @@ export {
   calculateInitialBearingDeg,
   EARTH_RADIUS_M,
 } from './greatCircle';
+export { MAX_COORDINATE_TEXT_LENGTH, parseCoordinates } from './parsing/parseCoordinates';
+export type { CoordinateErrorReason, CoordinateParseResult } from './parsing/parseResult';
 export {
   generateRandomPoints,
   RANDOM_POINT_COUNT_RANGE,

@@ -1,0 +1,52 @@
+import type { DraftField, PointDraft } from './pointDraft';
+import { readField } from './readField';
+import { parseApproximateNumber } from '../../units';
+import { parseCoordinates } from '../parsing/parseCoordinates';
+import {
+  type CoordinateErrorReason,
+  type CoordinateParseResult,
+  mergeInterpretations,
+} from '../parsing/parseResult';
+
+/** Failures that give no evidence that the text was meant as a whole point. */
+const SINGLE_VALUE_REASONS: CoordinateErrorReason[] = [
+  'empty',
+  'unrecognized',
+  'missing-coordinate',
+];
+
+/** True when one text is the other with at most one character inserted. */
+function isSingleKeystroke(previousText: string, text: string): boolean {
+  const [shorter, longer] =
+    previousText.length < text.length ? [previousText, text] : [text, previousText];
+  let index = 0;
+  while (index < shorter.length && shorter[index] === longer[index]) index += 1;
+  return shorter.slice(index) === longer.slice(index + 1);
+}
+
+/** A paste replaces a selection or is appended at the cursor, and `text` does not show which. */
+function parsePastedText(previousText: string, text: string): CoordinateParseResult {
+  const appendedText = text.startsWith(previousText) ? text.slice(previousText.length) : '';
+  return mergeInterpretations([parseCoordinates(text), parseCoordinates(appendedText)]);
+}
+
+/**
+ * Decides what the new `text` of `field` is. Returns the parse result of a pasted whole point, or
+ * null for a value of that field alone, which belongs in `editDraftField`. A keystroke is never a
+ * paste, because "48.85, 2" would replace the point before the user finished typing "2.29".
+ */
+export function parseFieldPaste(
+  draft: PointDraft,
+  field: DraftField,
+  text: string,
+): CoordinateParseResult | null {
+  const previousText = draft.texts[field];
+  if (isSingleKeystroke(previousText, text)) return null;
+  if (readField(field, text).status === 'ok') return null;
+
+  const result = parsePastedText(previousText, text);
+  if (result.status !== 'invalid') return result;
+
+  const isNumber = parseApproximateNumber(text).status !== 'invalid';
+  return isNumber || SINGLE_VALUE_REASONS.includes(result.reason) ? null : result;
+}

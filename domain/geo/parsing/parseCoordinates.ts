@@ -1,0 +1,38 @@
+import { parseAnglePair } from './parseAnglePair';
+import { findLink, parseLink } from './parseLink';
+import { type CoordinateParseResult, createFailure, mergeInterpretations } from './parseResult';
+import { isUtmLike, parseUtm } from './parseUtm';
+import { tokenizeText } from './tokenize';
+import { normalizeNumericText } from '../../text/normalizeNumericText';
+
+export const MAX_COORDINATE_TEXT_LENGTH = 500;
+
+/** The lines that follow the coordinates in a position shared from Map. */
+const FIX_DETAILS_PATTERN = / (?:accuracy|time of fix):.*/i;
+const PLUS_CODE_PATTERN = /\b[2-9cfghjmpqrvwx]{4,8}\+[2-9cfghjmpqrvwx]{2,7}(?![\w.])/i;
+const MGRS_PATTERN = /^(?:mgrs:? ?)?\d{1,2} ?[c-x] ?[a-z][a-v] ?\d{2,5} ?\d{2,5}$/i;
+const LONE_COMMA_PATTERN = /^\W*\d+,\d{1,3}\W*$/;
+const ARRAY_PATTERN = /\[[^\]]*\d[^\]]*\]/;
+
+function parsePlainText(text: string): CoordinateParseResult {
+  if (PLUS_CODE_PATTERN.test(text)) return createFailure('unsupported-plus-code');
+  if (MGRS_PATTERN.test(text)) return createFailure('unsupported-mgrs');
+  if (LONE_COMMA_PATTERN.test(text)) return createFailure('ambiguous-comma');
+
+  const tokens = tokenizeText(text);
+  if (isUtmLike(tokens)) return parseUtm(tokens);
+  if (!ARRAY_PATTERN.test(text)) return parseAnglePair(tokens, 'lat');
+  // An array is [lon, lat] in GeoJSON, but [lat, lon] in many map libraries.
+  return mergeInterpretations([parseAnglePair(tokens, 'lat'), parseAnglePair(tokens, 'lon')]);
+}
+
+/** Parses one pasted point in any notation listed in docs/coordinates.md. Never throws. */
+export function parseCoordinates(text: string): CoordinateParseResult {
+  if (text.length > MAX_COORDINATE_TEXT_LENGTH) return createFailure('too-long');
+
+  const normalizedText = normalizeNumericText(text).replace(FIX_DETAILS_PATTERN, '');
+  if (normalizedText === '') return createFailure('empty');
+
+  const link = findLink(normalizedText);
+  return link === undefined ? parsePlainText(normalizedText) : parseLink(link);
+}
