@@ -1,5 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
 
 /** Each layer may import only from its own row and from the rows below it. */
 const LAYERS = [
@@ -21,10 +22,15 @@ const layerZones = LAYERS.map((directories, layerIndex) => ({
 module.exports = defineConfig([
   globalIgnores(['dist', '**/.expo', 'android', 'ios', 'test-results']),
   expoConfig,
+  { files: ['**/*.config.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       'import/order': [
         'error',

@@ -64,7 +64,8 @@ export const FONT_FAMILIES = {
 
 export const TEXT_VARIANTS = {
   result: { fontFamily: FONT_FAMILIES.bold, fontSize: 40, lineHeight: 48, letterSpacing: -1 },
-  input: { fontFamily: FONT_FAMILIES.semibold, fontSize: 32, lineHeight: 40, letterSpacing: -0.5 },
+  input: { fontFamily: FONT_FAMILIES.semibold, fontSize: 32 },
+  suffix: { fontFamily: FONT_FAMILIES.medium, fontSize: 20, letterSpacing: 0 },
   title: { fontFamily: FONT_FAMILIES.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
   section: { fontFamily: FONT_FAMILIES.bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   value: { fontFamily: FONT_FAMILIES.semibold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
@@ -77,6 +78,9 @@ export const TEXT_VARIANTS = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Caps the system font scale for the largest numerals, which already exceed scaled body text. */
+export const MAX_NUMERAL_FONT_SCALE = 1.3;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const SCREEN_GUTTER = 16;

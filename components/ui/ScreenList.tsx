@@ -1,0 +1,27 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+
+import { useScrollProps } from '@/hooks/useScrollProps';
+
+interface ScreenListProps<Item> extends FlashListProps<Item> {
+  screenKind: 'tab' | 'stack';
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+// By default FlashList anchors the first visible row, so a row moved above it lands off screen.
+const WITHOUT_SCROLL_ANCHORING = { disabled: true };
+
+/** A screen's main virtualized list. */
+export function ScreenList<Item>({
+  screenKind,
+  ...listProps
+}: ScreenListProps<Item>): ReactElement {
+  const scrollProps = useScrollProps(screenKind);
+  return (
+    <FlashList
+      {...scrollProps}
+      maintainVisibleContentPosition={WITHOUT_SCROLL_ANCHORING}
+      {...listProps}
+    />
+  );
+}
