@@ -1,0 +1,22 @@
+import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+
+import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
+
+import { converterPersistence, converterSlice } from './converterSlice';
+import { favoriteUnitsPersistence, favoriteUnitsSlice } from './favoriteUnitsSlice';
+import { persistSlice } from './persistence/persistSlice';
+import { storageStatusSlice } from './storageStatusSlice';
+
+export interface RootState {
+  converter: ReturnType<typeof converterSlice.reducer>;
+  favoriteUnits: ReturnType<typeof favoriteUnitsSlice.reducer>;
+  storageStatus: ReturnType<typeof storageStatusSlice.reducer>;
+}
+
+export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> {
+  return combineReducers({
+    converter: persistSlice(converterSlice.reducer, converterPersistence, storage),
+    favoriteUnits: persistSlice(favoriteUnitsSlice.reducer, favoriteUnitsPersistence, storage),
+    storageStatus: storageStatusSlice.reducer,
+  });
+}
