@@ -1,0 +1,19 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { UnitSide } from '@/stores/converterSlice';
+
+export type TabParamList = {
+  Convert: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList>;
+  UnitPicker: { side: UnitSide };
+};
+
+// Types `useNavigation()` in the layers that may not import this file.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

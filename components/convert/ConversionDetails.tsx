@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeRate } from '@/domain/units';
+import { selectInvalidReason, selectTempMode, selectUnit } from '@/stores/converterSelectors';
+import { useAppSelector } from '@/stores/hooks';
+
+import { getInputErrorHint } from './inputErrorTexts';
+import { AppText } from '../ui/AppText';
+
+export function ConversionDetails(): ReactElement {
+  return (
+    <View style={styles.details}>
+      <RateOrHint />
+    </View>
+  );
+}
+
+function RateOrHint(): ReactElement {
+  const fromUnit = useAppSelector((state) => selectUnit(state, 'from'));
+  const toUnit = useAppSelector((state) => selectUnit(state, 'to'));
+  const tempMode = useAppSelector(selectTempMode);
+  const invalidReason = useAppSelector(selectInvalidReason);
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {invalidReason === null
+        ? describeRate({ fromUnitId: fromUnit.id, toUnitId: toUnit.id, tempMode })
+        : getInputErrorHint(invalidReason, fromUnit)}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flex: 1 },
+});

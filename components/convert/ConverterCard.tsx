@@ -1,0 +1,82 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { useInputEditor } from '@/hooks/useInputEditor';
+import { swapUnits } from '@/stores/converterSlice';
+import { useAppDispatch } from '@/stores/hooks';
+
+import { ConversionDetails } from './ConversionDetails';
+import { ExtraKeys } from './ExtraKeys';
+import { InputAmbiguity } from './InputAmbiguity';
+import { ClearButton, SignButton } from './InputButtons';
+import { CopyResultButton, ExactnessTag, ResultValue } from './Result';
+import { UnitButton } from './UnitButton';
+import { ValueField } from './ValueField';
+import { Card } from '../ui/Card';
+import { SwapButton } from '../ui/SwapButton';
+
+/**
+ * Lays out the converter. Each part subscribes to the store by itself, so a keystroke re-renders
+ * only the parts whose text changes.
+ */
+export function ConverterCard({ onInputFocus }: { onInputFocus: () => void }): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const editInput = useInputEditor();
+  const [isInputFocused, setIsInputFocused] = useState(false);
+  const selection = useRef({ start: Infinity, end: Infinity });
+
+  function insertAtCursor(insertedText: string): void {
+    const { start, end } = selection.current;
+    editInput((text) => text.slice(0, start) + insertedText + text.slice(end));
+  }
+
+  return (
+    <Card>
+      <View style={[styles.row, styles.sourceUnitRow]}>
+        <UnitButton side="from" />
+        <ClearButton />
+      </View>
+      <View style={[styles.row, styles.valueRow]}>
+        <SignButton />
+        <ValueField
+          onFocus={() => {
+            setIsInputFocused(true);
+            onInputFocus();
+          }}
+          onBlur={() => setIsInputFocused(false)}
+          onSelectionChange={(event) => {
+            selection.current = event.nativeEvent.selection;
+          }}
+        />
+      </View>
+      <InputAmbiguity />
+      <View style={[styles.row, styles.dividerRow]}>
+        {isInputFocused && <ExtraKeys onInsert={insertAtCursor} />}
+        <View style={styles.divider} />
+        <SwapButton label="Swap units" onSwap={() => dispatch(swapUnits())} />
+      </View>
+      <View style={styles.row}>
+        <UnitButton side="to" />
+        <ExactnessTag />
+      </View>
+      <View style={[styles.row, styles.valueRow]}>
+        <ResultValue />
+        <CopyResultButton />
+      </View>
+      <View style={styles.row}>
+        <ConversionDetails />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  sourceUnitRow: { justifyContent: 'space-between', marginTop: -SPACING.xs },
+  valueRow: { minHeight: 52 },
+  dividerRow: { marginVertical: -2 },
+  divider: { flex: 1, height: 1, backgroundColor: colors.border },
+}));

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { useStorageRecovery } from '@/hooks/useStorageRecovery';
+import { useAppSelector } from '@/stores/hooks';
+import { selectStorageFault, type StorageFault } from '@/stores/storageStatusSlice';
+
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+
+const FAULT_TEXTS: Record<StorageFault, { title: string; message: string }> = {
+  unreadable: {
+    title: "Can't read your saved data",
+    message: 'Saving is paused to protect it. Starting fresh keeps a backup.',
+  },
+  'newer-version': {
+    title: 'Update Arcmile to see your data',
+    message: 'A newer version saved it, so saving is paused. Starting fresh keeps a backup.',
+  },
+  'write-failed': {
+    title: "Your changes aren't saved",
+    message: 'Your phone may be out of space. Free some up, then try again.',
+  },
+};
+
+export function StorageBanner(): ReactElement | null {
+  const fault = useAppSelector(selectStorageFault);
+  const { isRecovering, retryRead, retryWrites, startFresh } = useStorageRecovery();
+  // The banner would push the focused field under the keyboard.
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  if (fault === null || isKeyboardOpen) return null;
+
+  const isReadFault = fault !== 'write-failed';
+  return (
+    <Card style={styles.banner}>
+      <Notice icon="warning" {...FAULT_TEXTS[fault]}>
+        <ButtonRow>
+          <Button
+            label="Try again"
+            disabled={isRecovering}
+            onPress={isReadFault ? retryRead : retryWrites}
+          />
+          {isReadFault && (
+            <Button
+              label="Start fresh"
+              variant="secondary"
+              disabled={isRecovering}
+              onPress={startFresh}
+            />
+          )}
+        </ButtonRow>
+      </Notice>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SCREEN_GUTTER, marginBottom: SPACING.md },
+});
