@@ -71,6 +71,7 @@ test.each([
   [31, 'N', NaN, 0, 'easting-out-of-range'],
   [31, 'N', 500000, -1, 'northing-out-of-range'],
   [31, 'N', 465005.34, 9329007, 'northing-out-of-range'],
+  [31, 'N', 100000, 10000000, 'northing-out-of-range'],
   [31, 'N', 500000, 15000000, 'northing-out-of-range'],
   [31, 'S', 441867.78, 1116913, 'northing-out-of-range'],
   [31, 'S', 500000, 10000001, 'northing-out-of-range'],

@@ -49,6 +49,7 @@ test.each([
   '2.2945 lon 48.8584 lat',
   '{"lng":2.2945,"lat":48.8584}',
   'Lon/Lat: 2.2945, 48.8584',
+  '📍 48.8584, 2.2945',
   'GPS: 48.8584, 2.2945 (WGS 84)',
 ])('reads %j as the Eiffel Tower', (text) => {
   expect(measureErrorM(parseCoordinates(text), { lat: 48.8584, lon: 2.2945 })).toBeLessThan(0.001);

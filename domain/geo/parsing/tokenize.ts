@@ -18,11 +18,11 @@ const SECOND_MARK_PATTERN = /[″“”„ʺ]|''/g;
 const QUOTATION_PATTERN = /(^|\D)"([^"]*)"/g;
 const DATUM_PATTERN = /wgs[ -]?84/g;
 /** Digits with their inner marks, a word with its abbreviation period, or any other character. */
-const LEXEME_PATTERN = /[-+:]?\.?\d+(?:[.,]\d+)*|[a-z]+(?:\.(?!\d))?|\S/g;
+const LEXEME_PATTERN = /[-+:]?\.?\d+(?:[.,]\d+)*|[a-z]+(?:\.(?!\d))?|\S/gu;
 const DECIMAL_PATTERN = /^[-+]?\d*\.?\d+$/;
 
 const IGNORED_LEXEMES = new Set([
-  ...'()[]{}<>«»:=',
+  ...'()[]{}<>«»:=📍📌',
   ...['coordinates', 'coords', 'gps', 'loc', 'location', 'position', 'dd', 'dms', 'utm', 'zone'],
 ]);
 const SEPARATORS = new Set([',', ';', '/', '|', '~', '&', 'and']);
