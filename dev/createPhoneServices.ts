@@ -1,7 +1,15 @@
+import { isRunningInExpoGo } from 'expo';
+
 import type { AppServices } from '@/services/appServices';
 import { createNativeServices } from '@/services/createNativeServices';
+import { hasGoogleMapsKey } from '@/services/map/hasGoogleMapsKey';
+
+import { PreviewMapCanvas } from './map/PreviewMapCanvas';
 
 /** The production services, with a fake in place of each one that is not configured. */
 export function createPhoneServices(): AppServices {
-  return createNativeServices();
+  const services = createNativeServices();
+  // Expo Go is built without this app's map keys.
+  const hasGoogleMaps = hasGoogleMapsKey() && !isRunningInExpoGo();
+  return { ...services, MapCanvas: hasGoogleMaps ? services.MapCanvas : PreviewMapCanvas };
 }

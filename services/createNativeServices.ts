@@ -1,8 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { AppServices } from './appServices';
+import { createExpoLocationService } from './location/expoLocationService';
+import { BlankMapCanvas } from './map/BlankMapCanvas';
+import { GoogleMapCanvas } from './map/GoogleMapCanvas';
+import { hasGoogleMapsKey } from './map/hasGoogleMapsKey';
 import { nativeSystemService } from './system/nativeSystemService';
 
 export function createNativeServices(): AppServices {
-  return { systemService: nativeSystemService, storage: AsyncStorage };
+  return {
+    locationService: createExpoLocationService(),
+    systemService: nativeSystemService,
+    storage: AsyncStorage,
+    MapCanvas: hasGoogleMapsKey() ? GoogleMapCanvas : BlankMapCanvas,
+  };
 }

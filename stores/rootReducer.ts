@@ -5,11 +5,13 @@ import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 import { converterPersistence, converterSlice } from './converterSlice';
 import { favoriteUnitsPersistence, favoriteUnitsSlice } from './favoriteUnitsSlice';
 import { persistSlice } from './persistence/persistSlice';
+import { preferencesPersistence, preferencesSlice } from './preferencesSlice';
 import { storageStatusSlice } from './storageStatusSlice';
 
 export interface RootState {
   converter: ReturnType<typeof converterSlice.reducer>;
   favoriteUnits: ReturnType<typeof favoriteUnitsSlice.reducer>;
+  preferences: ReturnType<typeof preferencesSlice.reducer>;
   storageStatus: ReturnType<typeof storageStatusSlice.reducer>;
 }
 
@@ -17,6 +19,7 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
   return combineReducers({
     converter: persistSlice(converterSlice.reducer, converterPersistence, storage),
     favoriteUnits: persistSlice(favoriteUnitsSlice.reducer, favoriteUnitsPersistence, storage),
+    preferences: persistSlice(preferencesSlice.reducer, preferencesPersistence, storage),
     storageStatus: storageStatusSlice.reducer,
   });
 }

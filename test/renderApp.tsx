@@ -3,6 +3,8 @@ import { act, renderAsync } from '@testing-library/react-native';
 import { AppProviders } from '@/app/AppProviders';
 import { RootNavigator } from '@/app/navigation/RootNavigator';
 import type { TabParamList } from '@/app/navigation/routes';
+import { createFakeLocationService } from '@/dev/location/fakeLocationService';
+import { FakeMapCanvas } from '@/dev/map/FakeMapCanvas';
 import { createMemoryStorage } from '@/dev/storage/memoryStorage';
 import type { AppServices } from '@/services/appServices';
 
@@ -36,8 +38,10 @@ export async function renderApp({
   ...serviceOverrides
 }: RenderAppOptions = {}) {
   const services: AppServices = {
+    locationService: createFakeLocationService(),
     systemService: createSystemServiceMock(),
     storage: createMemoryStorage(),
+    MapCanvas: FakeMapCanvas,
     ...serviceOverrides,
   };
   const tabState = { routes: [{ name: initialTab, params: initialParams }] };

@@ -10,6 +10,7 @@ import type { IconName } from '@/constants/icons';
 
 import type { TabParamList } from './routes';
 import { ConvertScreen } from '../screens/ConvertScreen';
+import { MapScreen } from '../screens/MapScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -35,6 +36,11 @@ export function TabNavigator(): ReactElement {
         name="Convert"
         component={ConvertScreen}
         options={createTabOptions('swap-horizontal', 'swap-horizontal-outline')}
+      />
+      <Tab.Screen
+        name="Map"
+        component={MapScreen}
+        options={createTabOptions('map', 'map-outline')}
       />
     </Tab.Navigator>
   );

@@ -1,9 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { MapPin } from '@/domain/map';
 import type { UnitSide } from '@/stores/converterSlice';
 
 export type TabParamList = {
   Convert: undefined;
+  Map: MapPin | undefined;
 };
 
 export type RootStackParamList = {

@@ -8,10 +8,11 @@ import {
   clampZoom,
   projectToWorld,
   unprojectFromWorld,
+  type CameraTarget,
   type MapCamera,
   type ViewportSize,
 } from '@/domain/map';
-import type { CameraTarget, MapCanvasProps } from '@/services/map/mapCanvas';
+import type { MapCanvasProps } from '@/services/map/mapCanvas';
 
 import { PinLayer, PositionLayer } from './OverlayLayers';
 import { PREVIEW_COLORS } from './previewColors';
@@ -77,6 +78,8 @@ export function PreviewMapCanvas(props: MapCanvasProps): ReactElement {
       accessible
       accessibilityRole="image"
       accessibilityLabel={accessibilityLabel}
+      accessibilityActions={props.accessibilityActions}
+      onAccessibilityAction={props.onAccessibilityAction}
       style={[styles.canvas, { backgroundColor: colors.block }]}
       onLayout={(event) => setViewportSize(event.nativeEvent.layout)}
       {...(props.isInteractive && gestureHandlers)}

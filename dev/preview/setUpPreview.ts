@@ -1,17 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { AppServices } from '@/services/appServices';
+import { BlankMapCanvas } from '@/services/map/BlankMapCanvas';
 
+import { emulateBackButton } from './emulateBackButton';
 import { emulatePhone } from './emulatePhone';
 import { readScenario } from './readScenario';
+import { createFakeLocationService } from '../location/fakeLocationService';
+import { LOCATION_SCENARIOS } from '../location/locationScenarios';
+import { PreviewMapCanvas } from '../map/PreviewMapCanvas';
 import { applyStorageScenario, STORAGE_SCENARIOS } from '../storage/storageScenarios';
 import { previewSystemService } from '../system/previewSystemService';
 
 /** Prepares the browser page and creates the services that its query string selects. */
 export function setUpPreview(): AppServices {
   emulatePhone();
+  emulateBackButton();
   return {
+    locationService: createFakeLocationService(readScenario('location', LOCATION_SCENARIOS)),
     systemService: previewSystemService,
     storage: applyStorageScenario(AsyncStorage, readScenario('storage', STORAGE_SCENARIOS)),
+    MapCanvas: readScenario('map', ['ok', 'blank']) === 'ok' ? PreviewMapCanvas : BlankMapCanvas,
   };
 }

@@ -13,6 +13,12 @@ export interface MapCamera {
   zoom: number;
 }
 
+/** Without `zoom`, the camera keeps its current zoom. */
+export interface CameraTarget {
+  center: GeoPoint;
+  zoom?: number;
+}
+
 /** The edges of the viewport that other views cover, in screen points. */
 export interface EdgePadding {
   top: number;
@@ -42,7 +48,7 @@ const MIN_ZOOM = 0;
 const MAX_ZOOM = 21;
 /** Keeps the surrounding streets in view when the circle is only a few metres wide. */
 const MAX_CIRCLE_ZOOM = 19;
-const SINGLE_POINT_ZOOM = 15;
+export const SINGLE_POINT_ZOOM = 15;
 /** The circle's diameter as a fraction of the shorter side of the unpadded area. */
 const CIRCLE_FILL_RATIO = 0.56;
 /** In screen points; leaves room for a pin above the topmost point. */

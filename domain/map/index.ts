@@ -1,5 +1,7 @@
 export { calculateCameraToFitPoints, calculateZoomToFitCircle, clampZoom } from './camera';
-export type { EdgePadding, MapCamera, ViewportSize } from './camera';
+export type { CameraTarget, EdgePadding, MapCamera, ViewportSize } from './camera';
+export { INITIAL_MAP_STATE, reduceMapState } from './mapState';
+export type { MapEvent, MapPin, MapState } from './mapState';
 export {
   calculateWorldSize,
   convertToWorldLength,

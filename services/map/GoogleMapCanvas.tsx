@@ -53,6 +53,8 @@ export function GoogleMapCanvas(props: MapCanvasProps): ReactElement {
       accessible
       accessibilityRole="image"
       accessibilityLabel={accessibilityLabel}
+      accessibilityActions={props.accessibilityActions}
+      onAccessibilityAction={props.onAccessibilityAction}
       style={[styles.fill, !isInteractive && styles.nonInteractive]}
     >
       <MapView

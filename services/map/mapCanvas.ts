@@ -1,12 +1,8 @@
+import type { AccessibilityProps } from 'react-native';
+
 import type { ColorScheme } from '@/constants/theme';
 import type { GeoPoint } from '@/domain/geo';
-import type { EdgePadding, MapCamera } from '@/domain/map';
-
-/** Without `zoom`, the camera keeps its current zoom. */
-export interface CameraTarget {
-  center: GeoPoint;
-  zoom?: number;
-}
+import type { CameraTarget, EdgePadding, MapCamera } from '@/domain/map';
 
 export interface PositionOverlay {
   point: GeoPoint;
@@ -24,7 +20,10 @@ export interface PinOverlay {
 }
 
 /** A canvas fills its parent view. */
-export interface MapCanvasProps {
+export interface MapCanvasProps extends Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
   accessibilityLabel: string;
   colorScheme: ColorScheme;
   /** Read once, on mount. */

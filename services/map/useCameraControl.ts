@@ -2,10 +2,10 @@ import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { Details, Region, default as MapView } from 'react-native-maps';
 
 import type { ColorScheme } from '@/constants/theme';
-import type { MapCamera } from '@/domain/map';
+import type { CameraTarget, MapCamera } from '@/domain/map';
 
 import { convertToLatLng, hasRegionPanned } from './coordinates';
-import type { CameraTarget, MapCanvasProps } from './mapCanvas';
+import type { MapCanvasProps } from './mapCanvas';
 
 /**
  * Android runs view commands before the prop updates of the same frame, and a `mapPadding` update

@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Replaces Android's Back action while the caller is mounted on the focused screen. */
+export function useBackButton(onPress: () => void): void {
+  const isFocused = useIsFocused();
+  const handlePress = useEffectEvent(onPress);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused]);
+}
