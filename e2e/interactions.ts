@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 export const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -25,4 +25,10 @@ export async function chooseUnit(page: Page, side: 'from' | 'to', unitName: stri
   await pressButton(page, new RegExp(`^Convert ${side} `));
   await enterText(page, 'Search units', unitName);
   await page.getByRole('radio', { name: unitName, exact: true }).first().click();
+}
+
+export async function waitForStoredText(page: Page, key: string, expectedText: string) {
+  const readStoredValue = () =>
+    page.evaluate((name) => localStorage.getItem(name), `arcmile:${key}`);
+  await expect.poll(readStoredValue).toContain(expectedText);
 }

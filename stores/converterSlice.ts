@@ -2,49 +2,30 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import {
   type CategoryId,
+  type CategoryPair,
   type ConversionRequest,
-  findUnit,
-  getCategory,
+  getDefaultPair,
   getUnit,
+  isCategoryPair,
   type TempMode,
 } from '@/domain/units';
-import { hasStringFields } from '@/domain/validation';
 
 import type { SlicePersistence } from './persistence/persistSlice';
 
 export type UnitSide = 'from' | 'to';
 
-export interface UnitPair {
-  categoryId: CategoryId;
-  fromUnitId: string;
-  toUnitId: string;
-}
-
-interface ConverterState extends UnitPair {
+interface ConverterState extends CategoryPair {
   inputText: string;
   tempMode: TempMode;
   /** The pair that each category had when the user left it. */
-  previousPairs: Partial<Record<CategoryId, UnitPair>>;
+  previousPairs: Partial<Record<CategoryId, CategoryPair>>;
 }
 
-function getDefaultPair(categoryId: CategoryId): UnitPair {
-  const { defaultFromUnitId, defaultToUnitId } = getCategory(categoryId);
-  return { categoryId, fromUnitId: defaultFromUnitId, toUnitId: defaultToUnitId };
-}
-
-export function isUnitPair(value: unknown): value is UnitPair {
-  return (
-    hasStringFields(value, ['categoryId', 'fromUnitId', 'toUnitId']) &&
-    findUnit(value.fromUnitId)?.categoryId === value.categoryId &&
-    findUnit(value.toUnitId)?.categoryId === value.categoryId
-  );
-}
-
-function copyPair({ categoryId, fromUnitId, toUnitId }: UnitPair): UnitPair {
+function copyPair({ categoryId, fromUnitId, toUnitId }: CategoryPair): CategoryPair {
   return { categoryId, fromUnitId, toUnitId };
 }
 
-function replacePair(state: ConverterState, pair: UnitPair): void {
+function replacePair(state: ConverterState, pair: CategoryPair): void {
   state.previousPairs[state.categoryId] = copyPair(state);
   Object.assign(state, copyPair(pair));
 }
@@ -95,7 +76,7 @@ export const converterPersistence: SlicePersistence<ConverterState> = {
   key: 'lastState',
   transientFields: ['previousPairs'],
   restoreState: ({ inputText, tempMode, ...pair }) => ({
-    ...copyPair(isUnitPair(pair) ? pair : initialState),
+    ...copyPair(isCategoryPair(pair) ? pair : initialState),
     inputText: typeof inputText === 'string' ? inputText : '',
     tempMode: tempMode === 'difference' ? 'difference' : 'reading',
   }),

@@ -36,7 +36,6 @@ export function ConvertScreen(): ReactElement {
         ref={listRef}
         screenKind="tab"
         data={units}
-        keyExtractor={(unit) => unit.id}
         ListHeaderComponent={
           <>
             <CategoryOptions />

@@ -1,9 +1,9 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useInputEditor } from '@/hooks/useInputEditor';
+import { useCursorInsertion } from '@/hooks/useCursorInsertion';
 import { swapUnits } from '@/stores/converterSlice';
 import { useAppDispatch } from '@/stores/hooks';
 
@@ -24,14 +24,8 @@ import { SwapButton } from '../ui/SwapButton';
 export function ConverterCard({ onInputFocus }: { onInputFocus: () => void }): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const editInput = useInputEditor();
+  const { recordSelection, insertAtCursor } = useCursorInsertion();
   const [isInputFocused, setIsInputFocused] = useState(false);
-  const selection = useRef({ start: Infinity, end: Infinity });
-
-  function insertAtCursor(insertedText: string): void {
-    const { start, end } = selection.current;
-    editInput((text) => text.slice(0, start) + insertedText + text.slice(end));
-  }
 
   return (
     <Card>
@@ -47,15 +41,13 @@ export function ConverterCard({ onInputFocus }: { onInputFocus: () => void }): R
             onInputFocus();
           }}
           onBlur={() => setIsInputFocused(false)}
-          onSelectionChange={(event) => {
-            selection.current = event.nativeEvent.selection;
-          }}
+          onSelectionChange={recordSelection}
         />
       </View>
       <InputAmbiguity />
       <View style={[styles.row, styles.dividerRow]}>
-        {isInputFocused && <ExtraKeys onInsert={insertAtCursor} />}
         <View style={styles.divider} />
+        {isInputFocused && <ExtraKeys onInsert={insertAtCursor} />}
         <SwapButton label="Swap units" onSwap={() => dispatch(swapUnits())} />
       </View>
       <View style={styles.row}>

@@ -1,34 +1,38 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { RADII } from '@/constants/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
 import { toggleSign } from '@/domain/units';
 import { useInputEditor } from '@/hooks/useInputEditor';
 import { selectCategory, selectInputText, selectInvalidReason } from '@/stores/converterSelectors';
 import { setInputText } from '@/stores/converterSlice';
 import { useAppDispatch, useAppSelector } from '@/stores/hooks';
 
-import { Button } from '../ui/Button';
+import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
+import { Touchable } from '../ui/Touchable';
 
 /**
  * Replaces the minus key that the iOS decimal pad lacks. It also appears for a negative value that
  * was carried into a category without negatives, where one tap corrects it.
  */
 export function SignButton(): ReactElement | null {
+  const styles = useStyles();
   const editInput = useInputEditor();
   const isVisible = useAppSelector(
     (state) => selectCategory(state).allowsNegative || selectInvalidReason(state) === 'negative',
   );
   if (!isVisible) return null;
   return (
-    <Button
-      label="±"
+    <Touchable
       aria-label="Change sign"
-      variant="secondary"
-      shape="pill"
       onPress={() => editInput(toggleSign)}
       style={styles.signButton}
-    />
+    >
+      <AppText variant="suffix" allowFontScaling={false}>
+        ±
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -45,6 +49,11 @@ export function ClearButton(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
-  signButton: { paddingHorizontal: 0 },
-});
+const useStyles = createThemedStyles((colors) => ({
+  signButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

@@ -61,7 +61,8 @@ export function ResultValue(): ReactElement {
 
 export function ExactnessTag(): ReactElement | null {
   const isExact = useAppSelector((state) => selectTargetValue(state)?.isExact);
-  if (isExact === undefined) return null;
+  const isInfinite = useAppSelector((state) => selectTargetValue(state)?.formattedValue === '∞');
+  if (isExact === undefined || isInfinite) return null;
   return isExact ? (
     <Tag label="Exact" icon="checkmark" tone="success" />
   ) : (

@@ -19,18 +19,16 @@ interface UnitListProps {
 }
 
 type UnitListItem =
-  | { type: 'header'; key: string; title: string }
-  | { type: 'unit'; key: string; unit: Unit; position: GroupPosition };
+  { type: 'header'; title: string } | { type: 'unit'; unit: Unit; position: GroupPosition };
 
 function createSection(title: string, units: readonly Unit[]): UnitListItem[] {
   if (units.length === 0) return [];
   const unitItems = units.map((unit, rowIndex): UnitListItem => ({
     type: 'unit',
-    key: `${title}/${unit.id}`,
     unit,
     position: { rowIndex, rowCount: units.length },
   }));
-  return [{ type: 'header', key: title, title }, ...unitItems];
+  return [{ type: 'header', title }, ...unitItems];
 }
 
 export function UnitList({
@@ -55,7 +53,6 @@ export function UnitList({
         ...createSection('Favorites', favoriteUnits),
         ...createSection(`All ${category.name.toLowerCase()} units`, units),
       ]}
-      keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={({ item }) =>
         item.type === 'header' ? (

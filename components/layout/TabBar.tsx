@@ -16,6 +16,7 @@ import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 
 import { AppText } from '../ui/AppText';
+import { EdgeFade } from '../ui/EdgeFade';
 import { Touchable } from '../ui/Touchable';
 
 const LONG_LABEL_LENGTH = 9;
@@ -34,7 +35,7 @@ function sumTabWeights(routes: readonly { name: string }[]): number {
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
-  const bottomOffset = useTabBarInset() - TAB_BAR_HEIGHT;
+  const tabBarInset = useTabBarInset();
   const [rowWidth, setRowWidth] = useState(0);
   const isKeyboardOpen = useKeyboardHeight() > 0;
   if (isKeyboardOpen) return null;
@@ -43,47 +44,50 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   const widthPerWeight = rowWidth / sumTabWeights(routes);
 
   return (
-    <View style={[styles.bar, { bottom: bottomOffset }]}>
-      <View
-        role="tablist"
-        style={styles.row}
-        onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
-      >
-        {rowWidth > 0 && (
-          <TabIndicator
-            offset={widthPerWeight * sumTabWeights(routes.slice(0, focusedIndex))}
-            width={widthPerWeight * sumTabWeights(routes.slice(focusedIndex, focusedIndex + 1))}
-          />
-        )}
-        {routes.map((route, routeIndex) => {
-          const focused = routeIndex === focusedIndex;
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-label={route.name}
-              aria-selected={focused}
-              onPress={() => navigation.navigate(route.name, route.params)}
-              style={[styles.tab, { flex: getTabWeight(route) }]}
-            >
-              {descriptors[route.key]?.options.tabBarIcon?.({
-                focused,
-                color: colors.text,
-                size: 22,
-              })}
-              <AppText
-                variant="tabLabel"
-                color={focused ? 'text' : 'textSecondary'}
-                maxFontSizeMultiplier={1.15}
-                style={focused && styles.focusedLabel}
+    <>
+      {routes[focusedIndex]?.name !== 'Map' && <EdgeFade edge="bottom" height={tabBarInset} />}
+      <View style={[styles.bar, { bottom: tabBarInset - TAB_BAR_HEIGHT }]}>
+        <View
+          role="tablist"
+          style={styles.row}
+          onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+        >
+          {rowWidth > 0 && (
+            <TabIndicator
+              offset={widthPerWeight * sumTabWeights(routes.slice(0, focusedIndex))}
+              width={widthPerWeight * sumTabWeights(routes.slice(focusedIndex, focusedIndex + 1))}
+            />
+          )}
+          {routes.map((route, routeIndex) => {
+            const focused = routeIndex === focusedIndex;
+            return (
+              <Touchable
+                key={route.key}
+                role="tab"
+                aria-label={route.name}
+                aria-selected={focused}
+                onPress={() => navigation.navigate(route.name)}
+                style={[styles.tab, { flex: getTabWeight(route) }]}
               >
-                {route.name}
-              </AppText>
-            </Touchable>
-          );
-        })}
+                {descriptors[route.key]?.options.tabBarIcon?.({
+                  focused,
+                  color: colors.text,
+                  size: 22,
+                })}
+                <AppText
+                  variant="tabLabel"
+                  color={focused ? 'text' : 'textSecondary'}
+                  maxFontSizeMultiplier={1.15}
+                  style={focused && styles.focusedLabel}
+                >
+                  {route.name}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 

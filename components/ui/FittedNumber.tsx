@@ -13,7 +13,7 @@ interface FittedNumberProps extends Omit<AppTextProps, 'children'> {
   reservedWidth: number;
 }
 
-const SUFFIX_SCALE = 0.55;
+const SUFFIX_SCALE = 0.6;
 const LETTER_SPACING_EM = -0.025;
 
 /** A number on one line that shrinks with its length, so it is never truncated. */

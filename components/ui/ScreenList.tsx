@@ -11,7 +11,10 @@ interface ScreenListProps<Item> extends FlashListProps<Item> {
 // By default FlashList anchors the first visible row, so a row moved above it lands off screen.
 const WITHOUT_SCROLL_ANCHORING = { disabled: true };
 
-/** A screen's main virtualized list. */
+/**
+ * A screen's main virtualized list. Omit `keyExtractor` unless rows hold state: FlashList reorders
+ * keyed rows by offset only, so their order in the view tree would differ from the visible order.
+ */
 export function ScreenList<Item>({
   screenKind,
   ...listProps

@@ -1,3 +1,4 @@
+const MAX_TAP_DISTANCE = 10;
 const PHONE_STYLES = `
   input:focus { outline: none; }
   input { min-width: 0; }
@@ -28,4 +29,16 @@ export function emulatePhone(): void {
       event.target instanceof Element && event.target.closest('button, [role=radio]');
     if (isButton) event.preventDefault();
   });
+
+  // On a phone, a swipe does not end in a tap.
+  let pressStartX = 0;
+  document.addEventListener('pointerdown', (event) => (pressStartX = event.clientX));
+  document.addEventListener(
+    'click',
+    (event) => {
+      const isSwipe = event.detail > 0 && Math.abs(event.clientX - pressStartX) > MAX_TAP_DISTANCE;
+      if (isSwipe) event.stopPropagation();
+    },
+    { capture: true },
+  );
 }

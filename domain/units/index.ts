@@ -1,4 +1,5 @@
 export { CATEGORIES, findUnit, getCategory, getCategoryUnits, getUnit, UNITS } from './catalog';
+export { type CategoryPair, getDefaultPair, isCategoryPair } from './categoryPair';
 export { convertInput } from './convert';
 export { describeRate, describeUnitSize, formatAbsoluteZero } from './describe';
 export {

@@ -37,7 +37,6 @@ type UnitSourceId =
 export interface UnitSource {
   readonly id: UnitSourceId;
   readonly title: string;
-  readonly publisher: string;
   readonly description: string;
   readonly url: string | null;
 }

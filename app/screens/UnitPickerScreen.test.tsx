@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+
+import { openUnitPicker } from '@/test/converter';
+import { enterText, pressButton, pressOption, restartApp } from '@/test/interactions';
+import { renderApp } from '@/test/renderApp';
+
+async function openLengthPicker() {
+  const services = await renderApp();
+  await pressOption('Length');
+  await openUnitPicker('from');
+  return services;
+}
+
+test('a starred unit appears under Favorites when the picker reopens', async () => {
+  await openLengthPicker();
+  enterText('Search units', 'mile');
+
+  await pressButton('Star Statute mile');
+  await pressButton('Close');
+  await openUnitPicker('from');
+
+  expect(screen.getByRole('heading', { name: 'Favorites' })).toBeVisible();
+  expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Statute mile');
+});
+
+test('favorites survive a restart', async () => {
+  const { storage } = await openLengthPicker();
+  await pressButton('Star Furlong');
+
+  await restartApp({ storage });
+  await openUnitPicker('from');
+
+  expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Furlong');
+});
+
+test('choosing a unit sets it and closes the picker', async () => {
+  await openLengthPicker();
+
+  await pressOption('Furlong');
+
+  expect(screen.getByRole('button', { name: 'Convert from Furlong' })).toBeVisible();
+  expect(screen.queryByLabelText('Search units')).toBeNull();
+});
+
+test('choosing the unit of the other side swaps the pair', async () => {
+  await openLengthPicker();
+
+  await pressOption('Statute mile');
+
+  expect(screen.getByRole('button', { name: 'Convert to Kilometre' })).toBeVisible();
+});
+
+test('a row shows its size in the base unit', async () => {
+  await openLengthPicker();
+
+  expect(screen.getByText('mi · 1609.344 m')).toBeVisible();
+});
+
+test('"Show all units" clears a search without a match', async () => {
+  await openLengthPicker();
+  enterText('Search units', 'zzz');
+  expect(screen.getByText('No units match')).toBeVisible();
+
+  await pressButton('Show all units');
+
+  expect(screen.getAllByRole('radio')).toHaveLength(25);
+});
+
+test('the link to a match in another category selects that unit', async () => {
+  await openLengthPicker();
+  enterText('Search units', 'gram');
+
+  await pressButton('Gram is in Weight');
+
+  expect(screen.getByRole('radio', { name: 'Weight' })).toBeChecked();
+  expect(screen.getByRole('button', { name: 'Convert from Gram' })).toBeVisible();
+});
