@@ -59,16 +59,12 @@ export function LocationNotice({
           icon="locate"
           tone="neutral"
           title="Waiting for GPS"
-          message="Move outdoors or near a window. Your position appears as soon as there is a signal."
+          message="Move outdoors or near a window. Arcmile keeps looking."
         />
       );
     case 'failed':
       return (
-        <Notice
-          icon="warning"
-          title="Location stopped"
-          message="Your phone couldn't update your position."
-        >
+        <Notice icon="warning" title="Location stopped" message="Your position isn't updating.">
           <Button label="Retry" icon="refresh" variant="secondary" onPress={retryWatch} />
         </Notice>
       );

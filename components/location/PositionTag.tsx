@@ -22,5 +22,5 @@ export function PositionTag({ position }: { position: Position }): ReactElement 
   useAnnouncement(position.isStale ? 'Position is out of date' : accuracyTag.label);
 
   if (!position.isStale) return <Tag {...accuracyTag} />;
-  return <Tag label={`Last fix ${formatFixAge(position.ageMs)}`} icon="time-outline" />;
+  return <Tag label={`Last fix ${formatFixAge(position.ageMs)}`} />;
 }

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { RADII, SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
 import type { MapLayout } from '@/hooks/useMapLayout';
 
 import { Card } from '../ui/Card';
@@ -12,6 +13,7 @@ export function MapCard({
   layout,
   children,
 }: PropsWithChildren<{ layout: MapLayout }>): ReactElement {
+  const styles = useStyles();
   return (
     <SlideIn style={[styles.container, { bottom: layout.cardBottomOffset }]}>
       <View
@@ -24,7 +26,8 @@ export function MapCard({
       <Card variant="floating" style={styles.card}>
         <ScrollView
           alwaysBounceVertical={false}
-          style={{ maxHeight: layout.maxCardHeight }}
+          persistentScrollbar
+          style={[styles.scrollView, { maxHeight: layout.maxCardHeight }]}
           contentContainerStyle={styles.content}
         >
           {children}
@@ -34,8 +37,10 @@ export function MapCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   container: { position: 'absolute', left: SCREEN_GUTTER, right: SCREEN_GUTTER },
-  card: { padding: 0 },
+  // The shadow alone does not separate a dark card from a dark map.
+  card: { padding: 0, borderWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+  scrollView: { borderRadius: RADII.card },
   content: { gap: SPACING.md, padding: SPACING.lg },
-});
+}));

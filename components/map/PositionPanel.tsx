@@ -11,7 +11,7 @@ import { LocationNotice } from '../location/LocationNotice';
 import { Skeleton } from '../ui/Skeleton';
 import { Tag } from '../ui/Tag';
 
-const FALLBACK_HINT = 'You can still press and hold the map to drop a pin.';
+const FALLBACK_HINT = 'Press and hold the map to drop a pin.';
 
 /** The card content for each location state. */
 export function PositionPanel({ location }: { location: DeviceLocation }): ReactElement {

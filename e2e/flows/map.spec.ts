@@ -79,6 +79,27 @@ test('a long press on the edge of the circle drops a pin one accuracy radius awa
   await expect(page.getByTestId('map-pin')).toBeHidden();
 });
 
+test('a dragged map does not move when the pin sheet replaces the card', async ({ page }) => {
+  const circle = await openFittedMap(page);
+  await dragMap(page, { x: 100, y: 100 }, { x: 180, y: 100 });
+
+  await dropPin(page, { x: 100, y: 100 });
+  await pressOption(page, 'DMS');
+
+  expect(await measureCircle(page)).toEqual({ ...circle, x: circle.x + 80 });
+});
+
+test('the map follows the system theme', async ({ page }) => {
+  await openMap(page, 'precise');
+  const canvas = page.getByTestId('map-canvas');
+  const lightColor = await canvas.evaluate((element) => getComputedStyle(element).backgroundColor);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(canvas).not.toHaveCSS('background-color', lightColor);
+  await expect(page.getByTestId('position-marker')).toHaveAttribute('fill', '#4DA3FF');
+});
+
 test('copies the chosen format and restores it after a reload', async ({ page }) => {
   await openMap(page, 'precise');
 

@@ -9,8 +9,7 @@ import { convertToLatLng } from './coordinates';
 import type { MapCanvasProps } from './mapCanvas';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-/** Android takes the circle's stroke width in pixels, iOS in points. */
-const CIRCLE_STROKE_WIDTH = 1.5 * (Platform.OS === 'android' ? PixelRatio.get() : 1);
+const CIRCLE_STROKE_WIDTH = 1.5;
 /** The map redraws a tracked marker's bitmap continuously, so tracking ends after its layout. */
 const VIEW_TRACKING_DURATION_MS = 1000;
 const Z_INDEXES = { position: 1, dot: 2, pin: 2 };
@@ -97,6 +96,8 @@ export function GoogleMapOverlays(props: OverlayProps): ReactElement {
   // On Android, a child inserted before another overwrites it. Any change that would insert one,
   // or alter a bitmap, remounts all markers instead, so that children are only ever appended.
   const markersKey = [hasCircle, position?.markerColor, pins.shape, pins.color].join();
+  // Android takes the circle's stroke width in pixels, iOS in points.
+  const strokeScale = Platform.OS === 'android' ? PixelRatio.get() : 1;
 
   return (
     <>
@@ -106,7 +107,7 @@ export function GoogleMapOverlays(props: OverlayProps): ReactElement {
           radius={radiusM}
           fillColor={position.circleFillColor}
           strokeColor={position.markerColor}
-          strokeWidth={CIRCLE_STROKE_WIDTH}
+          strokeWidth={CIRCLE_STROKE_WIDTH * strokeScale}
         />
       )}
       <Markers key={markersKey} {...props} />
