@@ -1,0 +1,59 @@
+import type { IconName } from '@/constants/icons';
+
+interface AboutSection {
+  title: string;
+  rows: { icon: IconName; title: string; subtitle: string }[];
+}
+
+export const ABOUT_SECTIONS: readonly AboutSection[] = [
+  {
+    title: 'How results are rounded',
+    rows: [
+      {
+        icon: 'calculator-outline',
+        title: 'Once, to 10 significant digits',
+        subtitle:
+          'Every step before that uses exact fractions. A tie goes to the even digit. “Exact” means nothing was rounded.',
+      },
+    ],
+  },
+  {
+    title: 'Earth models',
+    rows: [
+      {
+        icon: 'grid-outline',
+        title: 'Coordinates, UTM and antipode',
+        subtitle: 'The WGS84 ellipsoid, as used by GPS.',
+      },
+      {
+        icon: 'globe-outline',
+        title: 'Distance, bearing and random points',
+        subtitle:
+          'A sphere of radius 6,371,008.8 m. Distances can differ from the ellipsoid by up to 0.6%.',
+      },
+    ],
+  },
+  {
+    title: 'What leaves your phone',
+    rows: [
+      {
+        icon: 'search-outline',
+        title: 'Searches and address lookups',
+        subtitle:
+          'What you search for goes to the place search service, without your position. So does a point when you drop a pin or look up its address.',
+      },
+      {
+        icon: 'map-outline',
+        title: 'Map views',
+        subtitle:
+          'Google Maps draws the map, so Google sees the area you view, along with usage data that its map collects.',
+      },
+      {
+        icon: 'lock-closed-outline',
+        title: 'Nothing else',
+        subtitle:
+          "There is no account. Saved conversions, favorites and recent searches stay on your phone and in your phone's own backups.",
+      },
+    ],
+  },
+];

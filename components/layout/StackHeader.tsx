@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { ScreenHeader } from './ScreenHeader';
+import { IconButton } from '../ui/IconButton';
+
+/** The header of a pushed screen. */
+export function StackHeader({
+  title,
+  trailing,
+}: {
+  title: string;
+  trailing?: ReactNode;
+}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ScreenHeader
+      title={title}
+      titleLayout="centered"
+      leading={
+        <IconButton
+          icon="chevron-back"
+          label="Back"
+          variant="surface"
+          onPress={navigation.goBack}
+        />
+      }
+      trailing={trailing}
+    />
+  );
+}
