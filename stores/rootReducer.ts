@@ -6,12 +6,14 @@ import { converterPersistence, converterSlice } from './converterSlice';
 import { favoriteUnitsPersistence, favoriteUnitsSlice } from './favoriteUnitsSlice';
 import { persistSlice } from './persistence/persistSlice';
 import { preferencesPersistence, preferencesSlice } from './preferencesSlice';
+import { savedConversionsPersistence, savedConversionsSlice } from './savedConversionsSlice';
 import { storageStatusSlice } from './storageStatusSlice';
 
 export interface RootState {
   converter: ReturnType<typeof converterSlice.reducer>;
   favoriteUnits: ReturnType<typeof favoriteUnitsSlice.reducer>;
   preferences: ReturnType<typeof preferencesSlice.reducer>;
+  savedConversions: ReturnType<typeof savedConversionsSlice.reducer>;
   storageStatus: ReturnType<typeof storageStatusSlice.reducer>;
 }
 
@@ -20,6 +22,11 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
     converter: persistSlice(converterSlice.reducer, converterPersistence, storage),
     favoriteUnits: persistSlice(favoriteUnitsSlice.reducer, favoriteUnitsPersistence, storage),
     preferences: persistSlice(preferencesSlice.reducer, preferencesPersistence, storage),
+    savedConversions: persistSlice(
+      savedConversionsSlice.reducer,
+      savedConversionsPersistence,
+      storage,
+    ),
     storageStatus: storageStatusSlice.reducer,
   });
 }

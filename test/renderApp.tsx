@@ -26,6 +26,15 @@ export function createSystemServiceMock() {
   };
 }
 
+export function createTestServices(): AppServices {
+  return {
+    locationService: createFakeLocationService(),
+    systemService: createSystemServiceMock(),
+    storage: createMemoryStorage(),
+    MapCanvas: FakeMapCanvas,
+  };
+}
+
 export async function advanceTimersBy(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
@@ -37,13 +46,7 @@ export async function renderApp({
   wrapper,
   ...serviceOverrides
 }: RenderAppOptions = {}) {
-  const services: AppServices = {
-    locationService: createFakeLocationService(),
-    systemService: createSystemServiceMock(),
-    storage: createMemoryStorage(),
-    MapCanvas: FakeMapCanvas,
-    ...serviceOverrides,
-  };
+  const services = { ...createTestServices(), ...serviceOverrides };
   const tabState = { routes: [{ name: initialTab, params: initialParams }] };
 
   await renderAsync(

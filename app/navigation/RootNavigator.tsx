@@ -9,10 +9,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { type ColorScheme, PALETTES } from '@/constants/theme';
+import { useReducedMotion } from '@/context/ReducedMotionContext';
 import { useTheme } from '@/context/ThemeContext';
 
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { AboutSourcesScreen } from '../screens/AboutSourcesScreen';
+import { RenameConversionScreen } from '../screens/RenameConversionScreen';
 import { UnitPickerScreen } from '../screens/UnitPickerScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -27,15 +30,22 @@ const NAVIGATION_THEMES: Record<ColorScheme, Theme> = {
 
 export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
   const { colorScheme } = useTheme();
+  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
     <NavigationContainer theme={NAVIGATION_THEMES[colorScheme]} initialState={initialState}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen
           name="UnitPicker"
           component={UnitPickerScreen}
           options={{ presentation: 'modal' }}
         />
+        <Stack.Screen
+          name="RenameConversion"
+          component={RenameConversionScreen}
+          options={{ presentation: 'transparentModal', animation: 'fade' }}
+        />
+        <Stack.Screen name="AboutSources" component={AboutSourcesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

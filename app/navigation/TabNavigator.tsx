@@ -11,6 +11,7 @@ import type { IconName } from '@/constants/icons';
 import type { TabParamList } from './routes';
 import { ConvertScreen } from '../screens/ConvertScreen';
 import { MapScreen } from '../screens/MapScreen';
+import { SavedScreen } from '../screens/SavedScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -41,6 +42,11 @@ export function TabNavigator(): ReactElement {
         name="Map"
         component={MapScreen}
         options={createTabOptions('map', 'map-outline')}
+      />
+      <Tab.Screen
+        name="Saved"
+        component={SavedScreen}
+        options={createTabOptions('bookmark', 'bookmark-outline')}
       />
     </Tab.Navigator>
   );

@@ -6,11 +6,14 @@ import type { UnitSide } from '@/stores/converterSlice';
 export type TabParamList = {
   Convert: undefined;
   Map: MapPin | undefined;
+  Saved: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   UnitPicker: { side: UnitSide };
+  RenameConversion: { id: string; label: string };
+  AboutSources: undefined;
 };
 
 // Types `useNavigation()` in the layers that may not import this file.

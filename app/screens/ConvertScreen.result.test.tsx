@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { enterValue, openUnitPicker, queryResult } from '@/test/converter';
+import { chooseUnitPair, enterValue, openUnitPicker, queryResult } from '@/test/converter';
 import { pressButton, pressOption } from '@/test/interactions';
 import { advanceTimersBy, renderApp } from '@/test/renderApp';
 
@@ -23,6 +23,15 @@ describe('result', () => {
     await renderApp();
 
     expect(screen.getByText('1 US gal = 3.785411784 L')).toBeVisible();
+  });
+
+  test('shows feet as feet and inches', async () => {
+    await renderApp();
+    await chooseUnitPair('Length', 'Centimetre', 'Foot');
+
+    enterValue('167.64');
+
+    expect(screen.getByText('5 ft 6 in')).toBeVisible();
   });
 
   test('0 mpg shows ∞', async () => {

@@ -8,7 +8,8 @@ import { PinPanel } from '@/components/map/PinPanel';
 import { PositionMap } from '@/components/map/PositionMap';
 import { PositionPanel } from '@/components/map/PositionPanel';
 import { RecenterButton } from '@/components/map/RecenterButton';
-import { StatusBarScrim } from '@/components/map/StatusBarScrim';
+import { EdgeFade } from '@/components/ui/EdgeFade';
+import { SPACING } from '@/constants/theme';
 import { getPositionQuality } from '@/domain/location';
 import { useLocation } from '@/hooks/useLocation';
 import { useMapLayout } from '@/hooks/useMapLayout';
@@ -29,7 +30,7 @@ export function MapScreen({
   useEffect(() => {
     if (!route.params) return;
     dispatch({ type: 'pin-shown', pin: route.params });
-    // The tab bar passes a route's params back to it, which would reopen a closed pin.
+    // Once consumed, the params must not reopen a pin that the user has closed.
     navigation.replaceParams(undefined);
   }, [route.params, navigation, dispatch]);
 
@@ -44,7 +45,7 @@ export function MapScreen({
           dispatch={dispatch}
         />
       )}
-      <StatusBarScrim />
+      <EdgeFade edge="top" height={layout.padding.top + SPACING.lg} />
       {position && (
         <RecenterButton
           isFollowing={mapState.isFollowing}

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeRate } from '@/domain/units';
-import { selectInvalidReason, selectTempMode, selectUnit } from '@/stores/converterSelectors';
+import { describeRate, formatMixedUnits } from '@/domain/units';
+import {
+  selectConversionRequest,
+  selectInvalidReason,
+  selectTempMode,
+  selectUnit,
+} from '@/stores/converterSelectors';
 import { useAppSelector } from '@/stores/hooks';
 
 import { getInputErrorHint } from './inputErrorTexts';
@@ -11,9 +16,15 @@ import { AppText } from '../ui/AppText';
 export function ConversionDetails(): ReactElement {
   return (
     <View style={styles.details}>
+      <MixedUnits />
       <RateOrHint />
     </View>
   );
+}
+
+function MixedUnits(): ReactElement | null {
+  const text = useAppSelector((state) => formatMixedUnits(selectConversionRequest(state)));
+  return text === null ? null : <AppText variant="label">{text}</AppText>;
 }
 
 function RateOrHint(): ReactElement {

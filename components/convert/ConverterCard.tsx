@@ -12,6 +12,7 @@ import { ExtraKeys } from './ExtraKeys';
 import { InputAmbiguity } from './InputAmbiguity';
 import { ClearButton, SignButton } from './InputButtons';
 import { CopyResultButton, ExactnessTag, ResultValue } from './Result';
+import { SaveButton } from './SaveButton';
 import { UnitButton } from './UnitButton';
 import { ValueField } from './ValueField';
 import { Card } from '../ui/Card';
@@ -60,6 +61,7 @@ export function ConverterCard({ onInputFocus }: { onInputFocus: () => void }): R
       </View>
       <View style={styles.row}>
         <ConversionDetails />
+        <SaveButton />
       </View>
     </Card>
   );

@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADII, SCREEN_GUTTER, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/context/ThemeContext';
 import type { MapLayout } from '@/hooks/useMapLayout';
 
 import { Card } from '../ui/Card';
@@ -13,7 +12,6 @@ export function MapCard({
   layout,
   children,
 }: PropsWithChildren<{ layout: MapLayout }>): ReactElement {
-  const styles = useStyles();
   return (
     <SlideIn style={[styles.container, { bottom: layout.cardBottomOffset }]}>
       <View
@@ -37,10 +35,9 @@ export function MapCard({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { position: 'absolute', left: SCREEN_GUTTER, right: SCREEN_GUTTER },
-  // The shadow alone does not separate a dark card from a dark map.
-  card: { padding: 0, borderWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+  card: { padding: 0 },
   scrollView: { borderRadius: RADII.card },
   content: { gap: SPACING.md, padding: SPACING.lg },
-}));
+});

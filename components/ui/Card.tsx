@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADII, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 
 interface CardProps extends ViewProps {
-  /** `floating` has a stronger shadow, for a card above the map. */
+  /** `floating` has a stronger shadow, for a card above other content. */
   variant?: 'resting' | 'floating';
 }
 
@@ -17,5 +17,10 @@ export function Card({ variant = 'resting', style, ...viewProps }: CardProps): R
 const useStyles = createThemedStyles((colors) => ({
   card: { padding: SPACING.lg, borderRadius: RADII.card, backgroundColor: colors.surface },
   resting: { boxShadow: SHADOWS.card },
-  floating: { boxShadow: SHADOWS.floating },
+  // The shadow alone does not separate a dark card from a dark background.
+  floating: {
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    boxShadow: SHADOWS.floating,
+  },
 }));

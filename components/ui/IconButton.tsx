@@ -51,5 +51,12 @@ const useStyles = createThemedStyles((colors) => ({
   surface: { backgroundColor: colors.surface },
   muted: { backgroundColor: colors.surfaceMuted },
   primary: { backgroundColor: colors.text },
-  floating: { width: 48, height: 48, backgroundColor: colors.surface, boxShadow: SHADOWS.floating },
+  floating: {
+    width: 48,
+    height: 48,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
 }));
