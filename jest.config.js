@@ -1,7 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Code without React Native imports runs once, in Node. All other tests run once per platform. */
-const NODE_TEST_DIRECTORIES = ['domain', 'stores', 'services/places', 'scripts'];
+const NODE_TEST_DIRECTORIES = ['domain', 'stores', 'services/places'];
+const APP_CONFIG_TEST = '<rootDir>/app.config.test.ts';
 
 /** Under the `react-native` export condition these packages resolve to untranspiled ES modules. */
 const ES_MODULE_PACKAGES = ['@reduxjs/toolkit', 'immer', 'react-redux', '@shopify/flash-list'];
@@ -13,6 +14,7 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: [
       '/node_modules/',
+      APP_CONFIG_TEST,
       ...NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
     ],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
@@ -28,7 +30,10 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
+      testMatch: [
+        APP_CONFIG_TEST,
+        ...NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
+      ],
       // The `@/` path alias of tsconfig.json; the jest-expo presets read it from that file.
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     },

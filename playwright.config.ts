@@ -33,7 +33,13 @@ export default defineConfig({
     command: `npm run dev -- --port ${PREVIEW_PORT}`,
     port: PREVIEW_PORT,
     timeout: 120_000,
-    // CI=1 turns off file watching, so an edit cannot reload a page during a test.
-    env: { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      // Turns off file watching, so an edit cannot reload a page during a test.
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      // Overrides .env, so the tests always use the fake place provider.
+      EXPO_PUBLIC_PLACE_API_URL: '',
+    },
   },
 });

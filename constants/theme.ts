@@ -1,9 +1,12 @@
 import type { TextStyle } from 'react-native';
 
+// JSON, so that app.config.ts can read the same values for the icon and launch screen.
+import BACKGROUND_COLORS from './backgroundColors.json';
+
 export type ColorScheme = 'light' | 'dark';
 
 const LIGHT_COLORS = {
-  background: '#F7F5F1',
+  background: BACKGROUND_COLORS.light,
   surface: '#FFFFFF',
   surfaceMuted: '#EDEAE3',
   surfaceSelected: '#FFFFFF',
@@ -30,7 +33,7 @@ export type ColorToken = keyof typeof LIGHT_COLORS;
 export type Palette = Record<ColorToken, string>;
 
 const DARK_COLORS: Palette = {
-  background: '#000000',
+  background: BACKGROUND_COLORS.dark,
   surface: '#1C1C1E',
   surfaceMuted: '#2C2C2E',
   surfaceSelected: '#48484A',
