@@ -7,6 +7,7 @@ import { SavedList } from '@/components/saved/SavedList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { useIsTabSelected } from '@/hooks/useIsTabSelected';
 import { useAppSelector } from '@/stores/hooks';
 import { selectSavedConversions } from '@/stores/savedConversionsSlice';
 
@@ -16,11 +17,13 @@ export function SavedScreen({
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Saved'>): ReactElement {
   const conversions = useAppSelector(selectSavedConversions);
+  const isTabSelected = useIsTabSelected();
   return (
     <ScreenContainer>
       <TabHeader title="Saved" />
       {conversions.length > 0 ? (
-        <SavedList conversions={conversions} />
+        // FlashList cannot measure rows that change while their tab is hidden.
+        isTabSelected && <SavedList conversions={conversions} />
       ) : (
         <ScreenScrollView screenKind="tab">
           <EmptyState
