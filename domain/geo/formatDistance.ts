@@ -1,6 +1,6 @@
 import { formatFixed, formatTrimmed, groupThousands } from './formatNumber';
 
-const METRES_PER_UNIT = { m: 1, km: 1000, mi: 1609.344, nmi: 1852 };
+export const METRES_PER_UNIT = { m: 1, km: 1000, mi: 1609.344, nmi: 1852 };
 
 type DistanceUnit = keyof typeof METRES_PER_UNIT;
 

@@ -20,6 +20,10 @@ export function isGeoPoint(value: unknown): value is GeoPoint {
   return isAxisValue(value.lat, 'lat') && isAxisValue(value.lon, 'lon');
 }
 
+export function isSamePoint(first: GeoPoint, second: GeoPoint): boolean {
+  return first.lat === second.lat && first.lon === second.lon;
+}
+
 export function convertToRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
 }

@@ -1,11 +1,10 @@
-export { type DraftEvaluation, evaluateDraft } from './draft/evaluateDraft';
+export { evaluateDraft, getDraftPoint } from './draft/evaluateDraft';
 export { parseFieldPaste } from './draft/parseFieldPaste';
 export {
   createDraftFromPoint,
   createEmptyDraft,
-  DRAFT_FIELDS,
   type DraftField,
-  type DraftHemispheres,
+  isDraftEmpty,
   type PointDraft,
 } from './draft/pointDraft';
 export type { FieldError } from './draft/readField';
@@ -32,6 +31,7 @@ export {
   convertToRadians,
   type GeoPoint,
   isGeoPoint,
+  isSamePoint,
   normalizeLongitude,
 } from './geoPoint';
 export {
@@ -43,6 +43,13 @@ export {
 } from './greatCircle';
 export { MAX_COORDINATE_TEXT_LENGTH, parseCoordinates } from './parsing/parseCoordinates';
 export type { CoordinateErrorReason, CoordinateParseResult } from './parsing/parseResult';
+export {
+  evaluateRandomForm,
+  isSameRandomRequest,
+  type RandomForm,
+  type RandomFormEvaluation,
+  type RandomRequest,
+} from './randomForm';
 export {
   generateRandomPoints,
   RANDOM_POINT_COUNT_RANGE,

@@ -10,8 +10,17 @@ export type SamplingRegion =
 /** Returns a uniform number in 0..1, excluding 1, as `Math.random` does. */
 type RandomSource = () => number;
 
-function assertInRange(name: string, value: number, range: { min: number; max: number }): void {
-  if (!(value >= range.min && value <= range.max)) {
+interface InclusiveRange {
+  min: number;
+  max: number;
+}
+
+export function isInRange(value: number, { min, max }: InclusiveRange): boolean {
+  return value >= min && value <= max;
+}
+
+function assertInRange(name: string, value: number, range: InclusiveRange): void {
+  if (!isInRange(value, range)) {
     throw new RangeError(`${name} must be in ${range.min}..${range.max}, got ${value}`);
   }
 }

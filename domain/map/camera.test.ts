@@ -2,7 +2,11 @@ import * as fc from 'fast-check';
 import { Geodesic } from 'geographiclib-geodesic';
 import proj4 from 'proj4';
 
-import { calculateCameraToFitPoints, calculateZoomToFitCircle } from './camera';
+import {
+  calculateCameraToFitPoints,
+  calculateOverviewCamera,
+  calculateZoomToFitCircle,
+} from './camera';
 
 /** The unpadded area is 390 by 460 points. */
 const VIEWPORT = {
@@ -142,5 +146,28 @@ describe('calculateCameraToFitPoints', () => {
     expect(() => calculateCameraToFitPoints({ points: [], ...VIEWPORT })).toThrow(
       'points must not be empty',
     );
+  });
+});
+
+describe('calculateOverviewCamera', () => {
+  const viewport = {
+    viewportSize: { width: 512, height: 512 },
+    padding: { top: 0, right: 0, bottom: 0, left: 0 },
+  };
+
+  test('shows exactly one world for points that span the Earth', () => {
+    const points = [-170, -120, -70, -20, 30, 80, 130].map((lon) => ({ lat: lon / 3, lon }));
+
+    expect(calculateOverviewCamera({ points, ...viewport })).toEqual({
+      center: { lat: 0, lon: 0 },
+      zoom: 1,
+    });
+  });
+
+  test('limits the zoom to maxZoom', () => {
+    expect(calculateOverviewCamera({ points: [PARIS], maxZoom: 2, ...viewport })).toEqual({
+      center: PARIS,
+      zoom: 2,
+    });
   });
 });

@@ -127,3 +127,17 @@ export function calculateCameraToFitPoints({
     zoom: clampZoom(zoom),
   };
 }
+
+/**
+ * Like `calculateCameraToFitPoints`, but never repeats the world horizontally: points that need a
+ * lower zoom get one centered copy of it, which a square viewport shows completely.
+ */
+export function calculateOverviewCamera({
+  maxZoom = MAX_ZOOM,
+  ...fitOptions
+}: Viewport & { points: readonly GeoPoint[]; maxZoom?: number }): MapCamera {
+  const { center, zoom } = calculateCameraToFitPoints(fitOptions);
+  const worldZoom = clampZoom(calculateZoomForLength(1, calculateUnpaddedSize(fitOptions).width));
+  if (zoom <= worldZoom) return { center: { lat: 0, lon: 0 }, zoom: worldZoom };
+  return { center, zoom: Math.min(zoom, maxZoom) };
+}

@@ -1,4 +1,4 @@
-export { calculateCameraToFitPoints, calculateZoomToFitCircle, clampZoom } from './camera';
+export { calculateOverviewCamera, calculateZoomToFitCircle, clampZoom } from './camera';
 export type { CameraTarget, EdgePadding, MapCamera, ViewportSize } from './camera';
 export { INITIAL_MAP_STATE, reduceMapState } from './mapState';
 export type { MapEvent, MapPin, MapState } from './mapState';

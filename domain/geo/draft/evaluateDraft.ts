@@ -12,7 +12,7 @@ import {
 
 type FieldErrors = Partial<Record<DraftField, FieldError>>;
 
-export type DraftEvaluation =
+type DraftEvaluation =
   | { status: 'incomplete' }
   | { status: 'invalid'; errors: FieldErrors }
   | { status: 'ok'; point: GeoPoint };
@@ -111,4 +111,10 @@ export function evaluateDraft(draft: PointDraft): DraftEvaluation {
     case 'utm':
       return evaluateUtm(draft, values);
   }
+}
+
+/** Returns null while `draft` is unfinished or invalid. */
+export function getDraftPoint(draft: PointDraft): GeoPoint | null {
+  const evaluation = evaluateDraft(draft);
+  return evaluation.status === 'ok' ? evaluation.point : null;
 }

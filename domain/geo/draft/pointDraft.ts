@@ -50,6 +50,10 @@ export function createEmptyDraft(format: CoordinateFormat = 'dd'): PointDraft {
   };
 }
 
+export function isDraftEmpty({ texts }: PointDraft): boolean {
+  return Object.values(texts).every((text) => text === '');
+}
+
 /** Fills the fields of every format. The UTM fields stay empty outside the UTM range. */
 export function createDraftFromPoint(point: GeoPoint, format: CoordinateFormat = 'dd'): PointDraft {
   const { lat, lon } = point;

@@ -1,4 +1,4 @@
-import type { GeoPoint } from '../geoPoint';
+import { type GeoPoint, isSamePoint } from '../geoPoint';
 import type { UtmErrorReason } from '../utm';
 
 export type CoordinateErrorReason =
@@ -50,8 +50,7 @@ function getPoints(result: CoordinateParseResult): GeoPoint[] {
 export function mergeInterpretations(results: CoordinateParseResult[]): CoordinateParseResult {
   const points = results.flatMap(getPoints);
   const candidates = points.filter(
-    (point, index) =>
-      index === points.findIndex(({ lat, lon }) => lat === point.lat && lon === point.lon),
+    (point, index) => index === points.findIndex((otherPoint) => isSamePoint(otherPoint, point)),
   );
   if (candidates.length > 1) return { status: 'ambiguous', candidates };
 
