@@ -65,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'stretch',
     borderRadius: RADII.field,
     backgroundColor: colors.surfaceMuted,
   },

@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { type Tone, TONE_COLORS } from './tones';
 
-interface TagProps {
+export interface TagProps {
   label: string;
   icon?: IconName;
   tone?: Tone;

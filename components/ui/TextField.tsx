@@ -1,5 +1,12 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { Pressable, type StyleProp, type TextInput, View, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type StyleProp,
+  type TextInput,
+  type TextStyle,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
@@ -16,6 +23,7 @@ export interface TextFieldProps extends Omit<
   /** A control or a counter at the end of the field. */
   accessory?: ReactNode;
   style?: StyleProp<ViewStyle>;
+  inputStyle?: StyleProp<TextStyle>;
 }
 
 /** A filled form field with its label above the text. The whole area focuses the input. */
@@ -23,6 +31,7 @@ export function TextField({
   hasError = false,
   accessory,
   style,
+  inputStyle,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -42,6 +51,7 @@ export function TextField({
         <AppTextInput
           {...inputProps}
           ref={inputRef}
+          style={inputStyle}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
         />
