@@ -4,7 +4,9 @@ import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import { converterPersistence, converterSlice } from './converterSlice';
 import { favoriteUnitsPersistence, favoriteUnitsSlice } from './favoriteUnitsSlice';
+import { geoToolsSlice } from './geoToolsSlice';
 import { persistSlice } from './persistence/persistSlice';
+import { pointsSlice } from './pointsSlice';
 import { preferencesPersistence, preferencesSlice } from './preferencesSlice';
 import { savedConversionsPersistence, savedConversionsSlice } from './savedConversionsSlice';
 import { storageStatusSlice } from './storageStatusSlice';
@@ -12,6 +14,8 @@ import { storageStatusSlice } from './storageStatusSlice';
 export interface RootState {
   converter: ReturnType<typeof converterSlice.reducer>;
   favoriteUnits: ReturnType<typeof favoriteUnitsSlice.reducer>;
+  geoTools: ReturnType<typeof geoToolsSlice.reducer>;
+  points: ReturnType<typeof pointsSlice.reducer>;
   preferences: ReturnType<typeof preferencesSlice.reducer>;
   savedConversions: ReturnType<typeof savedConversionsSlice.reducer>;
   storageStatus: ReturnType<typeof storageStatusSlice.reducer>;
@@ -21,6 +25,8 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
   return combineReducers({
     converter: persistSlice(converterSlice.reducer, converterPersistence, storage),
     favoriteUnits: persistSlice(favoriteUnitsSlice.reducer, favoriteUnitsPersistence, storage),
+    geoTools: geoToolsSlice.reducer,
+    points: pointsSlice.reducer,
     preferences: persistSlice(preferencesSlice.reducer, preferencesPersistence, storage),
     savedConversions: persistSlice(
       savedConversionsSlice.reducer,

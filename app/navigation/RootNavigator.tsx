@@ -15,6 +15,7 @@ import { useTheme } from '@/context/ThemeContext';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { AboutSourcesScreen } from '../screens/AboutSourcesScreen';
+import { GeoToolsScreen } from '../screens/GeoToolsScreen';
 import { RenameConversionScreen } from '../screens/RenameConversionScreen';
 import { UnitPickerScreen } from '../screens/UnitPickerScreen';
 
@@ -45,6 +46,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
           component={RenameConversionScreen}
           options={{ presentation: 'transparentModal', animation: 'fade' }}
         />
+        <Stack.Screen name="GeoTools" component={GeoToolsScreen} />
         <Stack.Screen name="AboutSources" component={AboutSourcesScreen} />
       </Stack.Navigator>
     </NavigationContainer>

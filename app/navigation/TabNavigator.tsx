@@ -10,6 +10,7 @@ import type { IconName } from '@/constants/icons';
 
 import type { TabParamList } from './routes';
 import { ConvertScreen } from '../screens/ConvertScreen';
+import { CoordinatesScreen } from '../screens/CoordinatesScreen';
 import { MapScreen } from '../screens/MapScreen';
 import { SavedScreen } from '../screens/SavedScreen';
 
@@ -37,6 +38,11 @@ export function TabNavigator(): ReactElement {
         name="Convert"
         component={ConvertScreen}
         options={createTabOptions('swap-horizontal', 'swap-horizontal-outline')}
+      />
+      <Tab.Screen
+        name="Coordinates"
+        component={CoordinatesScreen}
+        options={createTabOptions('compass', 'compass-outline')}
       />
       <Tab.Screen
         name="Map"

@@ -5,6 +5,7 @@ import type { UnitSide } from '@/stores/converterSlice';
 
 export type TabParamList = {
   Convert: undefined;
+  Coordinates: undefined;
   Map: MapPin | undefined;
   Saved: undefined;
 };
@@ -13,6 +14,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   UnitPicker: { side: UnitSide };
   RenameConversion: { id: string; label: string };
+  GeoTools: undefined;
   AboutSources: undefined;
 };
 

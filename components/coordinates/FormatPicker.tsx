@@ -12,6 +12,7 @@ const FORMAT_OPTIONS: readonly SegmentOption<CoordinateFormat>[] = [
 ];
 
 interface FormatPickerProps {
+  label?: string;
   value: CoordinateFormat;
   onChange: (format: CoordinateFormat) => void;
   style?: StyleProp<ViewStyle>;

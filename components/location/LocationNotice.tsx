@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { DeviceLocation } from '@/hooks/useLocation';
 
+import { WaitingNotice } from './WaitingNotice';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
@@ -54,14 +55,7 @@ export function LocationNotice({
         </Notice>
       );
     case 'timed-out':
-      return (
-        <Notice
-          icon="locate"
-          tone="neutral"
-          title="Waiting for GPS"
-          message="Move outdoors or near a window. Arcmile keeps looking."
-        />
-      );
+      return <WaitingNotice />;
     case 'failed':
       return (
         <Notice icon="warning" title="Location stopped" message="Your position isn't updating.">

@@ -1,11 +1,9 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { type AccuracyLevel, formatFixAge, type Position } from '@/domain/location';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { Tag } from '../ui/Tag';
-
-type TagProps = ComponentProps<typeof Tag>;
+import { Tag, type TagProps } from '../ui/Tag';
 
 const LIVE_TAG: TagProps = { label: 'Live position', icon: 'ellipse', tone: 'success' };
 

@@ -20,6 +20,7 @@ import { selectCoordinateFormat } from '@/stores/preferencesSlice';
 
 import { CoordinateReadout } from './CoordinateReadout';
 import { PreferredFormatPicker } from './PreferredFormatPicker';
+import { UseInGeoToolsButton } from '../geo-tools/UseInGeoToolsButton';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
@@ -73,6 +74,7 @@ export function PinPanel({ pin, position, onClose }: PinPanelProps): ReactElemen
         />
       </View>
       <PreferredFormatPicker />
+      <UseInGeoToolsButton point={point} name={label} />
     </>
   );
 }

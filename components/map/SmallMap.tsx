@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { RADII, SCREEN_GUTTER } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
+import { createThemedStyles, useTheme } from '@/context/ThemeContext';
+import type { GeoPoint } from '@/domain/geo';
+import { calculateOverviewCamera, type EdgePadding } from '@/domain/map';
+
+interface SmallMapProps {
+  /** Must not be empty. One point is drawn as a pin; several are dots on a square map. */
+  points: readonly GeoPoint[];
+  /** Spoken by screen readers. */
+  label: string;
+  maxZoom?: number;
+}
+
+const PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };
+const SINGLE_POINT_ASPECT_RATIO = 1.8;
+
+/** A map without gestures that frames `points`, for use inside a scroll view. */
+export function SmallMap({ points, label, maxZoom }: SmallMapProps): ReactElement {
+  const styles = useStyles();
+  const { MapCanvas } = useServices();
+  const { colorScheme, colors } = useTheme();
+  const isFocused = useIsFocused();
+  const [width, setWidth] = useState(useWindowDimensions().width - 2 * SCREEN_GUTTER);
+  const isSinglePoint = points.length === 1;
+  const aspectRatio = isSinglePoint ? SINGLE_POINT_ASPECT_RATIO : 1;
+  const camera = useMemo(() => {
+    const viewportSize = { width, height: width / aspectRatio };
+    return calculateOverviewCamera({ points, maxZoom, viewportSize, padding: PADDING });
+  }, [aspectRatio, maxZoom, points, width]);
+
+  return (
+    <View
+      style={[styles.frame, { aspectRatio }]}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {/* An Android map that is detached and reattached restores overlays that were removed. */}
+      {isFocused && (
+        <MapCanvas
+          accessibilityLabel={label}
+          colorScheme={colorScheme}
+          initialCamera={camera}
+          cameraTarget={camera}
+          padding={PADDING}
+          position={null}
+          pins={{ points, shape: isSinglePoint ? 'pin' : 'dot', color: colors.accent }}
+          isInteractive={false}
+          shouldAnimate={false}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { overflow: 'hidden', borderRadius: RADII.card, backgroundColor: colors.surfaceMuted },
+}));
