@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     marginRight: -SPACING.sm,
   },
   title: { flexGrow: 1 },
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', marginLeft: 'auto' },
 });

@@ -8,6 +8,8 @@ import { createThemedStyles, useTheme } from '@/context/ThemeContext';
 import type { GeoPoint } from '@/domain/geo';
 import { calculateOverviewCamera, type EdgePadding } from '@/domain/map';
 
+import { OutlineMap } from './OutlineMap';
+
 interface SmallMapProps {
   /** Must not be empty. One point is drawn as a pin; several are dots on a square map. */
   points: readonly GeoPoint[];
@@ -18,6 +20,8 @@ interface SmallMapProps {
 
 const PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };
 const SINGLE_POINT_ASPECT_RATIO = 1.8;
+/** Google's SDKs enforce a device-dependent minimum zoom, which would crop a wide set. */
+const MIN_CANVAS_ZOOM = 3;
 
 /** A map without gestures that frames `points`, for use inside a scroll view. */
 export function SmallMap({ points, label, maxZoom }: SmallMapProps): ReactElement {
@@ -28,18 +32,26 @@ export function SmallMap({ points, label, maxZoom }: SmallMapProps): ReactElemen
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * SCREEN_GUTTER);
   const isSinglePoint = points.length === 1;
   const aspectRatio = isSinglePoint ? SINGLE_POINT_ASPECT_RATIO : 1;
-  const camera = useMemo(() => {
-    const viewportSize = { width, height: width / aspectRatio };
-    return calculateOverviewCamera({ points, maxZoom, viewportSize, padding: PADDING });
-  }, [aspectRatio, maxZoom, points, width]);
+  const viewportSize = useMemo(
+    () => ({ width, height: width / aspectRatio }),
+    [aspectRatio, width],
+  );
+  const camera = useMemo(
+    () => calculateOverviewCamera({ points, maxZoom, viewportSize, padding: PADDING }),
+    [maxZoom, points, viewportSize],
+  );
+  const isOutline = !isSinglePoint && camera.zoom < MIN_CANVAS_ZOOM;
 
   return (
     <View
       style={[styles.frame, { aspectRatio }]}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
+      {isOutline && (
+        <OutlineMap label={label} points={points} camera={camera} viewportSize={viewportSize} />
+      )}
       {/* An Android map that is detached and reattached restores overlays that were removed. */}
-      {isFocused && (
+      {!isOutline && isFocused && (
         <MapCanvas
           accessibilityLabel={label}
           colorScheme={colorScheme}

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
-import { projectToWorld } from '@/domain/map';
+import { LAND_POLYGONS } from '@/domain/map';
 
-import { COASTLINES } from './coastlines';
 import type { PreviewColors } from './previewColors';
 import { projectToScreen, unprojectFromScreen, type ScreenProjection } from './screenProjection';
 import { formatPolygon, formatPolyline, listGridSteps } from './svgPath';
 
-const WORLD_POLYGONS = COASTLINES.map((coastline) => coastline.map(projectToWorld));
 const COASTLINE_WIDTH_DEG = 0.5;
 const GRATICULE_STEPS_DEG = [1, 2, 5, 10, 15];
 const MAX_GRATICULE_STEP_DEG = 30;
@@ -18,7 +16,7 @@ const MIN_MERIDIAN_SPACING = 56;
 function buildContinentPath({ origin, width, worldSize }: ScreenProjection): string {
   return listGridSteps([-origin.x, width - origin.x], worldSize)
     .flatMap((wrapOffset) =>
-      WORLD_POLYGONS.map((polygon) =>
+      LAND_POLYGONS.map((polygon) =>
         polygon.map((vertex) => ({
           x: origin.x + wrapOffset + vertex.x * worldSize,
           y: origin.y + vertex.y * worldSize,

@@ -1,4 +1,5 @@
-import type { GeoPoint } from '@/domain/geo';
+import { projectToWorld, type WorldPoint } from './webMercator';
+import type { GeoPoint } from '../geo/geoPoint';
 
 /** Schematic coastlines as `lon,lat` pairs. Eurasia continues past 180° to stay one polygon. */
 const OUTLINES = {
@@ -68,6 +69,6 @@ function parseVertex(text: string): GeoPoint {
   return { lat: Number(lat), lon: Number(lon) };
 }
 
-export const COASTLINES: readonly GeoPoint[][] = Object.values(OUTLINES).map((outline) =>
-  outline.split(/\s+/).map(parseVertex),
+export const LAND_POLYGONS: readonly WorldPoint[][] = Object.values(OUTLINES).map((outline) =>
+  outline.split(/\s+/).map(parseVertex).map(projectToWorld),
 );
