@@ -5,7 +5,7 @@ import type { GeoPoint, RandomForm, RandomRequest } from '@/domain/geo';
 import { clearPoints, swapToolPoints, type ToolPointId } from './pointsSlice';
 
 /** In display order. */
-export const GEO_TOOL_IDS = ['antipode', 'distance', 'random'] as const;
+export const GEO_TOOL_IDS = ['reverse', 'antipode', 'distance', 'random'] as const;
 
 export type GeoToolId = (typeof GEO_TOOL_IDS)[number];
 
@@ -18,6 +18,8 @@ interface GeoToolsState {
   toolId: GeoToolId;
   /** The input of the tools that take one point. */
   activePointId: ToolPointId;
+  /** The point whose address the user requested. Reverse sends no other point to the provider. */
+  lookupPoint: GeoPoint | null;
   randomForm: RandomForm;
   randomResult: RandomResult | null;
 }
@@ -25,11 +27,12 @@ interface GeoToolsState {
 const initialState: GeoToolsState = {
   toolId: 'distance',
   activePointId: 'A',
+  lookupPoint: null,
   randomForm: { countText: '10', regionKind: 'global', radiusText: '10', radiusUnit: 'km' },
   randomResult: null,
 };
 
-/** Never persisted, since the center of `randomResult` can be the user's position. */
+/** Never persisted, since `lookupPoint` and `randomResult` can hold the user's position. */
 export const geoToolsSlice = createSlice({
   name: 'geoTools',
   initialState,
@@ -41,6 +44,9 @@ export const geoToolsSlice = createSlice({
     activatePoint(state, { payload }: PayloadAction<ToolPointId>) {
       state.activePointId = payload;
       if (state.toolId === 'random') state.randomForm.regionKind = 'cap';
+    },
+    setLookupPoint(state, { payload }: PayloadAction<GeoPoint | null>) {
+      state.lookupPoint = payload;
     },
     updateRandomForm(state, { payload }: PayloadAction<Partial<RandomForm>>) {
       Object.assign(state.randomForm, payload);
@@ -61,12 +67,18 @@ export const geoToolsSlice = createSlice({
   selectors: {
     selectToolId: (state) => state.toolId,
     selectActivePointId: (state) => state.activePointId,
+    selectLookupPoint: (state) => state.lookupPoint,
     selectRandomForm: (state) => state.randomForm,
     selectRandomResult: (state) => state.randomResult,
   },
 });
 
-export const { setToolId, activatePoint, updateRandomForm, setRandomResult } =
+export const { setToolId, activatePoint, setLookupPoint, updateRandomForm, setRandomResult } =
   geoToolsSlice.actions;
-export const { selectToolId, selectActivePointId, selectRandomForm, selectRandomResult } =
-  geoToolsSlice.selectors;
+export const {
+  selectToolId,
+  selectActivePointId,
+  selectLookupPoint,
+  selectRandomForm,
+  selectRandomResult,
+} = geoToolsSlice.selectors;

@@ -5,6 +5,8 @@ import { RootNavigator } from '@/app/navigation/RootNavigator';
 import type { TabParamList } from '@/app/navigation/routes';
 import { createFakeLocationService } from '@/dev/location/fakeLocationService';
 import { FakeMapCanvas } from '@/dev/map/FakeMapCanvas';
+import { createFakeNetworkMonitor } from '@/dev/network/fakeNetworkMonitor';
+import { createFakePlaceProvider } from '@/dev/places/fakePlaceProvider';
 import { createMemoryStorage } from '@/dev/storage/memoryStorage';
 import type { AppServices } from '@/services/appServices';
 
@@ -29,6 +31,8 @@ export function createSystemServiceMock() {
 export function createTestServices(): AppServices {
   return {
     locationService: createFakeLocationService(),
+    placeProvider: createFakePlaceProvider(),
+    networkMonitor: createFakeNetworkMonitor(),
     systemService: createSystemServiceMock(),
     storage: createMemoryStorage(),
     MapCanvas: FakeMapCanvas,

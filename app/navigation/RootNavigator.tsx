@@ -16,6 +16,7 @@ import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { AboutSourcesScreen } from '../screens/AboutSourcesScreen';
 import { GeoToolsScreen } from '../screens/GeoToolsScreen';
+import { PlaceDetailScreen } from '../screens/PlaceDetailScreen';
 import { RenameConversionScreen } from '../screens/RenameConversionScreen';
 import { UnitPickerScreen } from '../screens/UnitPickerScreen';
 
@@ -47,6 +48,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
           options={{ presentation: 'transparentModal', animation: 'fade' }}
         />
         <Stack.Screen name="GeoTools" component={GeoToolsScreen} />
+        <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
         <Stack.Screen name="AboutSources" component={AboutSourcesScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -12,6 +12,7 @@ import type { TabParamList } from './routes';
 import { ConvertScreen } from '../screens/ConvertScreen';
 import { CoordinatesScreen } from '../screens/CoordinatesScreen';
 import { MapScreen } from '../screens/MapScreen';
+import { PlacesScreen } from '../screens/PlacesScreen';
 import { SavedScreen } from '../screens/SavedScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -48,6 +49,11 @@ export function TabNavigator(): ReactElement {
         name="Map"
         component={MapScreen}
         options={createTabOptions('map', 'map-outline')}
+      />
+      <Tab.Screen
+        name="Places"
+        component={PlacesScreen}
+        options={createTabOptions('location', 'location-outline')}
       />
       <Tab.Screen
         name="Saved"

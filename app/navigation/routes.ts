@@ -1,12 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { MapPin } from '@/domain/map';
+import type { Place } from '@/domain/places';
 import type { UnitSide } from '@/stores/converterSlice';
 
 export type TabParamList = {
   Convert: undefined;
   Coordinates: undefined;
   Map: MapPin | undefined;
+  Places: undefined;
   Saved: undefined;
 };
 
@@ -15,6 +17,7 @@ export type RootStackParamList = {
   UnitPicker: { side: UnitSide };
   RenameConversion: { id: string; label: string };
   GeoTools: undefined;
+  PlaceDetail: { place: Place };
   AboutSources: undefined;
 };
 

@@ -9,10 +9,14 @@ import { Button } from '../ui/Button';
 interface ShowOnMapButtonProps {
   /** Null disables the button. */
   point: GeoPoint | null;
+  /** Has a default, because Map treats a pin without a label as dropped and looks up its address. */
   pinLabel?: string;
 }
 
-export function ShowOnMapButton({ point, pinLabel }: ShowOnMapButtonProps): ReactElement {
+export function ShowOnMapButton({
+  point,
+  pinLabel = 'Selected point',
+}: ShowOnMapButtonProps): ReactElement {
   const showOnMap = useShowOnMap();
 
   function handlePress(): void {

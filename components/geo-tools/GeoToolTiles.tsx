@@ -5,7 +5,8 @@ import { FONT_FAMILIES, RADII, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { GeoPoint } from '@/domain/geo';
 import { useOpenGeoTool } from '@/hooks/useOpenGeoTool';
-import { GEO_TOOL_IDS } from '@/stores/geoToolsSlice';
+import { GEO_TOOL_IDS, type GeoToolId, setLookupPoint } from '@/stores/geoToolsSlice';
+import { useAppDispatch } from '@/stores/hooks';
 import type { PointOrigin } from '@/stores/pointsSlice';
 
 import { DestinationHint } from './DestinationHint';
@@ -26,8 +27,15 @@ interface GeoToolTilesProps {
 
 export function GeoToolTiles({ point, origin }: GeoToolTilesProps): ReactElement {
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const openGeoTool = useOpenGeoTool();
   const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+
+  function openTile(toolId: GeoToolId): void {
+    if (toolId === 'reverse') dispatch(setLookupPoint(point));
+    openGeoTool({ toolId, point, origin });
+  }
+
   return (
     <>
       <SectionHeader
@@ -41,7 +49,7 @@ export function GeoToolTiles({ point, origin }: GeoToolTilesProps): ReactElement
             <Touchable
               key={toolId}
               aria-label={label}
-              onPress={() => openGeoTool({ toolId, point, origin })}
+              onPress={() => openTile(toolId)}
               style={[styles.tile, { flexBasis }]}
             >
               <IconTile icon={icon} />

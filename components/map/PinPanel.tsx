@@ -21,6 +21,7 @@ import { selectCoordinateFormat } from '@/stores/preferencesSlice';
 import { CoordinateReadout } from './CoordinateReadout';
 import { PreferredFormatPicker } from './PreferredFormatPicker';
 import { UseInGeoToolsButton } from '../geo-tools/UseInGeoToolsButton';
+import { PinAddress } from '../places/PinAddress';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
@@ -74,6 +75,7 @@ export function PinPanel({ pin, position, onClose }: PinPanelProps): ReactElemen
         />
       </View>
       <PreferredFormatPicker />
+      <PinAddress pin={pin} />
       <UseInGeoToolsButton point={point} name={label} />
     </>
   );

@@ -31,9 +31,11 @@ export function ListRow({
     <>
       <IconTile icon={icon} tone={iconTone} />
       <View style={styles.texts}>
-        <AppText variant="label">{title}</AppText>
+        <AppText variant="label" style={styles.line}>
+          {title}
+        </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" style={styles.line}>
             {subtitle}
           </AppText>
         ) : null}
@@ -65,4 +67,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1 },
+  // Keeps right-to-left text next to the icon tile.
+  line: { textAlign: 'left' },
 });

@@ -9,6 +9,8 @@ import { readScenario } from './readScenario';
 import { createFakeLocationService } from '../location/fakeLocationService';
 import { LOCATION_SCENARIOS } from '../location/locationScenarios';
 import { PreviewMapCanvas } from '../map/PreviewMapCanvas';
+import { browserNetworkMonitor } from '../network/browserNetworkMonitor';
+import { createScenarioProvider, PLACE_SCENARIOS } from '../places/placeScenarios';
 import { applyStorageScenario, STORAGE_SCENARIOS } from '../storage/storageScenarios';
 import { previewSystemService } from '../system/previewSystemService';
 
@@ -18,6 +20,8 @@ export function setUpPreview(): AppServices {
   emulateBackButton();
   return {
     locationService: createFakeLocationService(readScenario('location', LOCATION_SCENARIOS)),
+    placeProvider: createScenarioProvider(readScenario('places', PLACE_SCENARIOS)),
+    networkMonitor: browserNetworkMonitor,
     systemService: previewSystemService,
     storage: applyStorageScenario(AsyncStorage, readScenario('storage', STORAGE_SCENARIOS)),
     MapCanvas: readScenario('map', ['ok', 'blank']) === 'ok' ? PreviewMapCanvas : BlankMapCanvas,
