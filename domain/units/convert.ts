@@ -1,5 +1,5 @@
-import { getCategory, getCategoryUnits, getUnit, UNITS } from './catalog';
-import { estimateExponent } from './decimal';
+import { getCategory, getCategoryUnits, getUnit } from './catalog';
+import { convertProportionally } from './convertProportionally';
 import { formatNumber } from './formatNumber';
 import { parseNumber } from './parseNumber';
 import {
@@ -29,14 +29,6 @@ interface ResolvedPair {
 
 type BaseValueResult =
   Exclude<ConversionResult, { status: 'ok' }> | { status: 'ok'; baseValue: Rational };
-
-/** For each unit proportional to its base unit, an exponent such that `toBaseFactor` < 10^exponent. */
-const FACTOR_EXPONENT_BOUNDS = new Map(
-  UNITS.filter((unit) => !unit.inverse && unit.offset.numerator === 0n).map((unit) => [
-    unit,
-    estimateExponent(unit.toBaseFactor) + 2,
-  ]),
-);
 
 export function resolvePair({ fromUnitId, toUnitId, tempMode }: UnitPair): ResolvedPair {
   const fromUnit = getUnit(fromUnitId);
@@ -82,13 +74,14 @@ export function parseBaseValue(inputText: string, pair: ResolvedPair): BaseValue
   return { status: 'ok', baseValue };
 }
 
-/**
- * Returns a lower bound on the exponent of a proportional conversion from the base unit. It saves
- * counting the digits of each result's numerator and denominator, the slowest step of a keystroke.
- */
-function findMinExponent(baseExponent: number, unit: Unit): number | undefined {
-  const factorExponent = FACTOR_EXPONENT_BOUNDS.get(unit);
-  return factorExponent === undefined ? undefined : baseExponent - factorExponent;
+function convertToEachUnit(
+  baseValue: Rational,
+  { category, isReading }: ResolvedPair,
+): ConvertedValue[] {
+  return getCategoryUnits(category.id).map((unit) => {
+    const { formattedValue, isExact } = formatNumber(convertFromBase(baseValue, unit, isReading));
+    return { unitId: unit.id, formattedValue, isExact };
+  });
 }
 
 /** Converts typed text to the target unit and to every unit of its category. */
@@ -98,15 +91,12 @@ export function convertInput(request: ConversionRequest): ConversionResult {
   if (parsed.status !== 'ok') {
     return parsed;
   }
-  const baseExponent = estimateExponent(parsed.baseValue);
-  const convertToUnit = (unit: Unit): ConvertedValue => {
-    const value = convertFromBase(parsed.baseValue, unit, pair.isReading);
-    const { formattedValue, isExact } = formatNumber(value, findMinExponent(baseExponent, unit));
-    return { unitId: unit.id, formattedValue, isExact };
-  };
-  const targetValue = convertToUnit(pair.toUnit);
-  const relatedValues = getCategoryUnits(pair.category.id).map((unit) =>
-    unit === pair.toUnit ? targetValue : convertToUnit(unit),
-  );
+  const relatedValues =
+    convertProportionally(parsed.baseValue, pair.category) ??
+    convertToEachUnit(parsed.baseValue, pair);
+  const targetValue = relatedValues.find(({ unitId }) => unitId === pair.toUnit.id);
+  if (!targetValue) {
+    throw new Error(`toUnitId "${request.toUnitId}" is missing from the table of its category`);
+  }
   return { status: 'ok', targetValue, relatedValues };
 }

@@ -1,4 +1,4 @@
-import { createRational, getAbsoluteValue, type Rational } from './rational';
+import { createRational, getAbsoluteValue, multiplyRationals, type Rational } from './rational';
 
 /** A positive decimal number: `digits` "125" with `exponent` -2 is 1.25e-2. */
 export interface Decimal {
@@ -52,36 +52,48 @@ function roundUp(digits: string, digitCount: number, exponent: number): RoundedD
 }
 
 /**
- * Rounds a positive rational to `digitCount` significant digits, ties to even. `minExponent` is any
- * lower bound on the power of ten of its first digit; it affects the speed and not the result.
+ * Rounds `dividend` / `divisor` to `digitCount` significant digits, ties to even. The quotient must
+ * have more than `digitCount` integer digits.
  */
-export function roundToDecimal(
-  value: Rational,
+export function roundQuotient(
+  dividend: bigint,
+  divisor: bigint,
   digitCount: number,
-  minExponent = estimateExponent(value),
 ): RoundedDecimal {
-  // The scaled quotient has at least one digit more than is kept.
-  const shift = digitCount - minExponent;
-  const dividend = shift > 0 ? value.numerator * getPowerOfTen(shift) : value.numerator;
-  const divisor = shift < 0 ? value.denominator * getPowerOfTen(-shift) : value.denominator;
   const digits = (dividend / divisor).toString();
-  const exponent = digits.length - 1 - shift;
+  const exponent = digits.length - 1;
 
   const significantLength = getTrimmedLength(digits, digits.length, '0');
-  const terminates = significantLength <= digitCount + 1 && dividend % divisor === 0n;
+  if (significantLength <= digitCount) {
+    return {
+      digits: digits.slice(0, significantLength),
+      exponent,
+      isExact: dividend % divisor === 0n,
+    };
+  }
+
   const roundingDigit = digits.charAt(digitCount);
-  const isTie = terminates && roundingDigit === '5';
+  const isTie =
+    roundingDigit === '5' && significantLength === digitCount + 1 && dividend % divisor === 0n;
   if (isTie ? ODD_DIGITS.includes(digits.charAt(digitCount - 1)) : roundingDigit >= '5') {
     return roundUp(digits, digitCount, exponent);
   }
   return {
-    digits: digits.slice(0, getTrimmedLength(digits, Math.min(significantLength, digitCount), '0')),
+    digits: digits.slice(0, getTrimmedLength(digits, digitCount, '0')),
     exponent,
-    isExact: terminates && roundingDigit === '0',
+    isExact: false,
   };
 }
 
-export function formatPositional({ digits, exponent }: Decimal): string {
+/** Rounds a positive rational to `digitCount` significant digits, ties to even. */
+export function roundToDecimal(value: Rational, digitCount: number): RoundedDecimal {
+  const shift = digitCount - estimateExponent(value);
+  const { numerator, denominator } = multiplyRationals(value, scaleByPowerOfTen(1n, shift));
+  const { digits, exponent, isExact } = roundQuotient(numerator, denominator, digitCount);
+  return { digits, exponent: exponent - shift, isExact };
+}
+
+export function formatPositional(digits: string, exponent: number): string {
   if (exponent < 0) {
     return `0.${'0'.repeat(-exponent - 1)}${digits}`;
   }
@@ -92,5 +104,5 @@ export function formatPositional({ digits, exponent }: Decimal): string {
 }
 
 export function formatScientific({ digits, exponent }: Decimal, writtenExponent: number): string {
-  return `${formatPositional({ digits, exponent: exponent - writtenExponent })}e${writtenExponent}`;
+  return `${formatPositional(digits, exponent - writtenExponent)}e${writtenExponent}`;
 }

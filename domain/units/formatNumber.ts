@@ -1,7 +1,7 @@
-import { type Decimal, formatPositional, formatScientific, roundToDecimal } from './decimal';
+import { formatPositional, formatScientific, roundToDecimal } from './decimal';
 import { isNegative, negateRational, type Rational } from './rational';
 
-const SIGNIFICANT_DIGIT_COUNT = 10;
+export const SIGNIFICANT_DIGIT_COUNT = 10;
 const MIN_POSITIONAL_EXPONENT = -6;
 const MAX_POSITIONAL_EXPONENT = 12;
 const NARROW_NO_BREAK_SPACE = '\u202f';
@@ -16,16 +16,17 @@ export function formatSign(value: Rational): string {
 }
 
 /** Uses positional notation from 1e-6 to 1e12 inclusive, and scientific notation outside. */
-export function formatDecimal(decimal: Decimal): string {
-  const { digits, exponent } = decimal;
+export function formatDecimal(digits: string, exponent: number): string {
   const isPositional =
     (exponent >= MIN_POSITIONAL_EXPONENT && exponent < MAX_POSITIONAL_EXPONENT) ||
     (exponent === MAX_POSITIONAL_EXPONENT && digits === '1');
-  return isPositional ? formatPositional(decimal) : formatScientific(decimal, exponent);
+  return isPositional
+    ? formatPositional(digits, exponent)
+    : formatScientific({ digits, exponent }, exponent);
 }
 
-/** The only rounding step of a conversion. See `roundToDecimal` for `minExponent`. */
-export function formatNumber(value: Rational, minExponent?: number): FormattedNumber {
+/** Rounds `value` to `SIGNIFICANT_DIGIT_COUNT` digits and formats it. */
+export function formatNumber(value: Rational): FormattedNumber {
   if (value.denominator === 0n) {
     return { formattedValue: '∞', isExact: true };
   }
@@ -33,11 +34,11 @@ export function formatNumber(value: Rational, minExponent?: number): FormattedNu
     return { formattedValue: '0', isExact: true };
   }
   if (isNegative(value)) {
-    const { formattedValue, isExact } = formatNumber(negateRational(value), minExponent);
+    const { formattedValue, isExact } = formatNumber(negateRational(value));
     return { formattedValue: `-${formattedValue}`, isExact };
   }
-  const decimal = roundToDecimal(value, SIGNIFICANT_DIGIT_COUNT, minExponent);
-  return { formattedValue: formatDecimal(decimal), isExact: decimal.isExact };
+  const { digits, exponent, isExact } = roundToDecimal(value, SIGNIFICANT_DIGIT_COUNT);
+  return { formattedValue: formatDecimal(digits, exponent), isExact };
 }
 
 /** Groups an integer part of five or more digits in threes. For display only. */

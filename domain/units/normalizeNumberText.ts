@@ -6,7 +6,10 @@ import { getAbsoluteValue, type Rational } from './rational';
 
 /** Uses the notation of results, unless an exponent saves nothing, as in a 20-digit byte count. */
 function formatReadableDecimal(decimal: Decimal): string {
-  return findShortestText([formatPositional(decimal), formatDecimal(decimal)]);
+  return findShortestText([
+    formatPositional(decimal.digits, decimal.exponent),
+    formatDecimal(decimal.digits, decimal.exponent),
+  ]);
 }
 
 /** For values at the input limits: tries every allowed exponent and omits a leading zero. */
@@ -14,7 +17,7 @@ function formatShortestDecimal(decimal: Decimal): string {
   const scientificTexts = Array.from({ length: 2 * MAX_EXPONENT + 1 }, (_element, index) =>
     formatScientific(decimal, index - MAX_EXPONENT),
   );
-  const texts = [formatPositional(decimal), ...scientificTexts];
+  const texts = [formatPositional(decimal.digits, decimal.exponent), ...scientificTexts];
   return findShortestText(texts.map((text) => text.replace(/^0\./, '.')));
 }
 
