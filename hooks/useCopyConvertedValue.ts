@@ -1,5 +1,5 @@
 import type { Unit } from '@/domain/units';
-import { selectFormattedValue } from '@/stores/converterSelectors';
+import { selectRelatedValues } from '@/stores/converterSelectors';
 import { useAppStore } from '@/stores/hooks';
 
 import { useSystemActions } from './useSystemActions';
@@ -9,7 +9,7 @@ export function useCopyConvertedValue(unit: Unit): () => void {
   const store = useAppStore();
   const { copyText } = useSystemActions();
   return () => {
-    const formattedValue = selectFormattedValue(store.getState(), unit.id);
-    if (formattedValue !== null) copyText(`${formattedValue} ${unit.symbol}`);
+    const value = selectRelatedValues(store.getState()).find(({ unitId }) => unitId === unit.id);
+    if (value) copyText(`${value.formattedValue} ${unit.symbol}`);
   };
 }

@@ -8,6 +8,7 @@ import {
   getCategory,
   getCategoryUnits,
   getUnit,
+  groupDigits,
   type InvalidInputReason,
   type TempMode,
   type Unit,
@@ -25,8 +26,16 @@ export function selectCategory(state: RootState): Category {
   return getCategory(state.converter.categoryId);
 }
 
+export function selectFromUnit(state: RootState): Unit {
+  return getUnit(state.converter.fromUnitId);
+}
+
+export function selectToUnit(state: RootState): Unit {
+  return getUnit(state.converter.toUnitId);
+}
+
 export function selectUnit(state: RootState, side: UnitSide): Unit {
-  return getUnit(state.converter[`${side}UnitId`]);
+  return side === 'from' ? selectFromUnit(state) : selectToUnit(state);
 }
 
 /** Null in a category that has no difference mode. */
@@ -61,12 +70,16 @@ export function selectHasResult(state: RootState): boolean {
   return selectConversionResult(state).status === 'ok';
 }
 
-/** The input converted to `unitId`. Null while the input is empty or invalid. */
-export function selectFormattedValue(state: RootState, unitId: string): string | null {
-  const result = selectConversionResult(state);
-  if (result.status !== 'ok') return null;
-  return result.relatedValues.find((value) => value.unitId === unitId)?.formattedValue ?? null;
-}
+/** Empty while the input is empty or invalid. */
+export const selectRelatedValues = createSelector([selectConversionResult], (result) =>
+  result.status === 'ok' ? result.relatedValues : [],
+);
+
+/** The display text of each related value, by unit ID. */
+export const selectRelatedValueTexts = createSelector(
+  [selectRelatedValues],
+  (values) => new Map(values.map((value) => [value.unitId, groupDigits(value.formattedValue)])),
+);
 
 /** Every unit of the current category, favorites first. */
 export const selectRelatedUnits = createSelector(

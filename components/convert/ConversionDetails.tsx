@@ -6,7 +6,8 @@ import {
   selectConversionRequest,
   selectInvalidReason,
   selectTempMode,
-  selectUnit,
+  selectFromUnit,
+  selectToUnit,
 } from '@/stores/converterSelectors';
 import { useAppSelector } from '@/stores/hooks';
 
@@ -28,8 +29,8 @@ function MixedUnits(): ReactElement | null {
 }
 
 function RateOrHint(): ReactElement {
-  const fromUnit = useAppSelector((state) => selectUnit(state, 'from'));
-  const toUnit = useAppSelector((state) => selectUnit(state, 'to'));
+  const fromUnit = useAppSelector(selectFromUnit);
+  const toUnit = useAppSelector(selectToUnit);
   const tempMode = useAppSelector(selectTempMode);
   const invalidReason = useAppSelector(selectInvalidReason);
   return (

@@ -9,7 +9,7 @@ import {
   selectHasResult,
   selectInvalidReason,
   selectTargetValue,
-  selectUnit,
+  selectToUnit,
 } from '@/stores/converterSelectors';
 import { useAppSelector } from '@/stores/hooks';
 
@@ -26,7 +26,7 @@ const RESERVED_WIDTH = 116;
 export function ResultValue(): ReactElement {
   const targetValue = useAppSelector(selectTargetValue);
   const invalidReason = useAppSelector(selectInvalidReason);
-  const unit = useAppSelector((state) => selectUnit(state, 'to'));
+  const unit = useAppSelector(selectToUnit);
   const errorTitle = invalidReason && INPUT_ERROR_TITLES[invalidReason];
   const spokenResult = targetValue && `${targetValue.formattedValue} ${unit.name}`;
   useAnnouncement(errorTitle ?? spokenResult);
@@ -72,7 +72,7 @@ export function ExactnessTag(): ReactElement | null {
 
 export function CopyResultButton(): ReactElement | null {
   const hasResult = useAppSelector(selectHasResult);
-  const copyResult = useCopyConvertedValue(useAppSelector((state) => selectUnit(state, 'to')));
+  const copyResult = useCopyConvertedValue(useAppSelector(selectToUnit));
   if (!hasResult) return null;
   return (
     <IconButton icon="copy-outline" label="Copy result" variant="muted" onPress={copyResult} />

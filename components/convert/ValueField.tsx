@@ -3,7 +3,7 @@ import { StyleSheet, type TextInputProps, useWindowDimensions, View } from 'reac
 
 import { MAX_NUMERAL_FONT_SCALE, TEXT_VARIANTS } from '@/constants/theme';
 import { useFittedFontSize } from '@/hooks/useFittedFontSize';
-import { selectInputText, selectUnit } from '@/stores/converterSelectors';
+import { selectInputText, selectFromUnit } from '@/stores/converterSelectors';
 import { setInputText } from '@/stores/converterSlice';
 import { useAppDispatch, useAppSelector } from '@/stores/hooks';
 
@@ -25,7 +25,7 @@ type ValueFieldProps = Pick<TextInputProps, 'onFocus' | 'onBlur' | 'onSelectionC
 export function ValueField(inputProps: ValueFieldProps): ReactElement {
   const dispatch = useAppDispatch();
   const inputText = useAppSelector(selectInputText);
-  const { symbol } = useAppSelector((state) => selectUnit(state, 'from'));
+  const { symbol } = useAppSelector(selectFromUnit);
   const { fontScale } = useWindowDimensions();
   const fittedFontSize = useFittedFontSize({
     characterCount: inputText.length + (symbol.length + 1) * SYMBOL_SCALE,

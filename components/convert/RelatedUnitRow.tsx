@@ -2,31 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { groupDigits, type Unit } from '@/domain/units';
+import type { Unit } from '@/domain/units';
 import { useCopyConvertedValue } from '@/hooks/useCopyConvertedValue';
-import { selectFormattedValue, selectHasResult } from '@/stores/converterSelectors';
-import { selectFavoriteUnitIds } from '@/stores/favoriteUnitsSlice';
-import { useAppSelector } from '@/stores/hooks';
 
+import { RelatedValue } from './RelatedValue';
 import { UnitLabel } from './UnitLabel';
-import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { SectionHeader } from '../ui/SectionHeader';
 import { Touchable } from '../ui/Touchable';
 
-export function RelatedUnitsHeader(): ReactElement {
-  const hasResult = useAppSelector(selectHasResult);
-  const hint = (
-    <AppText variant="caption" color="textSecondary">
-      Tap to copy
-    </AppText>
-  );
-  return <SectionHeader title="Related units" accessory={hasResult && hint} />;
+interface RelatedUnitRowProps {
+  unit: Unit;
+  isFavorite: boolean;
+  hasResult: boolean;
 }
 
-export function RelatedUnitRow({ unit }: { unit: Unit }): ReactElement {
-  const hasResult = useAppSelector(selectHasResult);
-  const isFavorite = useAppSelector((state) => selectFavoriteUnitIds(state).has(unit.id));
+export function RelatedUnitRow({ unit, isFavorite, hasResult }: RelatedUnitRowProps): ReactElement {
   const copyValue = useCopyConvertedValue(unit);
   return (
     <Touchable
@@ -49,21 +39,6 @@ export function RelatedUnitRow({ unit }: { unit: Unit }): ReactElement {
   );
 }
 
-/** The only part of a row that a keystroke re-renders. */
-function RelatedValue({ unitId }: { unitId: string }): ReactElement {
-  const formattedValue = useAppSelector((state) => selectFormattedValue(state, unitId));
-  return (
-    <AppText
-      isTabular
-      variant="label"
-      color={formattedValue === null ? 'textSecondary' : 'text'}
-      style={styles.value}
-    >
-      {formattedValue === null ? '–' : groupDigits(formattedValue)}
-    </AppText>
-  );
-}
-
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -83,5 +58,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   label: { flexGrow: 1, flexBasis: 112 },
-  value: { marginLeft: 'auto' },
 });
