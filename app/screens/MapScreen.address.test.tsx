@@ -17,7 +17,7 @@ test("a dropped pin's address opens Place Detail", async () => {
   expect(screen.getByText('111 m from the pin')).toBeOnTheScreen();
   expect(screen.getByText('© OpenStreetMap contributors')).toBeOnTheScreen();
 
-  await pressButton(/^Eiffel Tower/);
+  await pressButton(/Eiffel Tower/);
 
   expect(queryButton('Star Eiffel Tower')).toBeOnTheScreen();
 });
@@ -47,7 +47,7 @@ test('a failed lookup succeeds on Retry', async () => {
   await pressButton('Retry');
   await waitForResponse();
 
-  expect(queryButton(/^Eiffel Tower/)).toBeOnTheScreen();
+  expect(queryButton(/Eiffel Tower/)).toBeOnTheScreen();
 });
 
 test('the pin sheet has no address row in a build without a provider', async () => {
@@ -69,5 +69,5 @@ test("showing the user's position on the map sends it only on request", async ()
   await pressButton('Look up address');
   await waitForResponse();
 
-  expect(queryButton(/^Eiffel Tower/)).toBeOnTheScreen();
+  expect(queryButton(/Eiffel Tower/)).toBeOnTheScreen();
 });

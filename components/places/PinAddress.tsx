@@ -5,7 +5,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/context/ThemeContext';
 import { calculateDistanceM, formatShortDistance, type GeoPoint } from '@/domain/geo';
 import type { MapPin } from '@/domain/map';
-import type { Place } from '@/domain/places';
+import { getAddressLines, type Place } from '@/domain/places';
 import { useAddressLookup } from '@/hooks/useAddressLookup';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOpenPlace } from '@/hooks/useOpenPlace';
@@ -13,10 +13,10 @@ import type { PlaceFailure } from '@/hooks/usePlaceRequest';
 
 import { ATTRIBUTION_TEXT } from './Attribution';
 import { ADDRESS_FAILURE_TEXTS } from './failureTexts';
-import { PlaceRow } from './PlaceRow';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 /** A dropped pin is looked up at once. A pin from another screen has a label, and waits for a press. */
 export function PinAddress({ pin }: { pin: MapPin }): ReactElement | null {
@@ -49,9 +49,9 @@ function LoadingRow(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View style={[styles.surface, styles.statusRow]}>
+    <View style={styles.row}>
       <ActivityIndicator aria-hidden color={colors.textSecondary} />
-      <AppText color="textSecondary" style={styles.statusText}>
+      <AppText color="textSecondary" style={styles.texts}>
         Looking up the address…
       </AppText>
     </View>
@@ -63,9 +63,9 @@ function FailureRow({ failure }: { failure: PlaceFailure }): ReactElement {
   const { icon, title } = ADDRESS_FAILURE_TEXTS[failure.reason];
   useAnnouncement(title);
   return (
-    <View style={[styles.surface, styles.statusRow]}>
+    <View style={styles.row}>
       <Icon name={icon} color="textSecondary" />
-      <AppText style={styles.statusText}>{title}</AppText>
+      <AppText style={styles.texts}>{title}</AppText>
       {failure.retryRequest && (
         <Button label="Retry" variant="link" onPress={failure.retryRequest} />
       )}
@@ -76,12 +76,22 @@ function FailureRow({ failure }: { failure: PlaceFailure }): ReactElement {
 function AddressRow({ place, point }: { place: Place; point: GeoPoint }): ReactElement {
   const styles = useStyles();
   const openPlace = useOpenPlace();
+  const [firstAddressLine] = getAddressLines(place);
   useAnnouncement(`Nearest address: ${place.name}`);
   return (
     <View>
-      <View style={styles.surface}>
-        <PlaceRow place={place} onOpen={openPlace} />
-      </View>
+      <Touchable onPress={() => openPlace(place)} style={styles.row}>
+        <Icon name="location" color="accent" />
+        <View style={styles.texts}>
+          <AppText variant="label">{place.name}</AppText>
+          {firstAddressLine !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {firstAddressLine}
+            </AppText>
+          )}
+        </View>
+        <Icon name="chevron-forward" size={16} color="textSecondary" />
+      </Touchable>
       <View style={styles.captions}>
         <AppText variant="tabLabel" color="textSecondary">
           {formatShortDistance(calculateDistanceM(point, place))} from the pin
@@ -95,15 +105,16 @@ function AddressRow({ place, point }: { place: Place; point: GeoPoint }): ReactE
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  surface: { borderRadius: RADII.button, backgroundColor: colors.surfaceMuted },
-  statusRow: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    minHeight: 60,
-    paddingHorizontal: SPACING.lg,
+    minHeight: 48,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.button,
+    backgroundColor: colors.surfaceMuted,
   },
-  statusText: { flex: 1, paddingVertical: SPACING.sm },
+  texts: { flex: 1, paddingVertical: 6 },
   captions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

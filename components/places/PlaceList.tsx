@@ -9,16 +9,17 @@ import { SectionHeader } from '../ui/SectionHeader';
 interface PlaceListProps {
   title: string;
   places: readonly Place[];
+  isCompact?: boolean;
   onOpen: (place: Place) => void;
 }
 
-export function PlaceList({ title, places, onOpen }: PlaceListProps): ReactElement {
+export function PlaceList({ title, places, isCompact, onOpen }: PlaceListProps): ReactElement {
   return (
     <>
       <SectionHeader title={title} />
       <ListGroup>
         {places.map((place) => (
-          <PlaceRow key={getPlaceKey(place)} place={place} onOpen={onOpen} />
+          <PlaceRow key={getPlaceKey(place)} place={place} isCompact={isCompact} onOpen={onOpen} />
         ))}
       </ListGroup>
     </>

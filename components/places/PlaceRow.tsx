@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatInlineAddress, type Place } from '@/domain/places';
+import { getAddressLines, type Place } from '@/domain/places';
 import { useAppSelector } from '@/stores/hooks';
 import { selectIsFavoritePlace } from '@/stores/placesSlice';
 
@@ -8,19 +8,23 @@ import { ListRow } from '../ui/ListRow';
 
 interface PlaceRowProps {
   place: Place;
+  /** Omits the street. */
+  isCompact?: boolean;
   onOpen: (place: Place) => void;
 }
 
-export function PlaceRow({ place, onOpen }: PlaceRowProps): ReactElement {
+export function PlaceRow({ place, isCompact, onOpen }: PlaceRowProps): ReactElement {
   const isFavorite = useAppSelector((state) => selectIsFavoritePlace(state, place));
-  const address = formatInlineAddress(place);
+  const addressLines = getAddressLines(place);
   return (
     <ListRow
       icon={isFavorite ? 'star' : 'location-outline'}
       iconTone={isFavorite ? 'accent' : 'neutral'}
       title={place.name}
-      subtitle={address}
-      aria-label={[place.name, address, isFavorite && 'favorite'].filter(Boolean).join(', ')}
+      subtitle={isCompact ? addressLines.at(-1) : place.addressLine}
+      aria-label={[place.name, ...addressLines, isFavorite && 'favorite']
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onOpen(place)}
     />
   );

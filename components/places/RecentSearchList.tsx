@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useToast } from '@/context/ToastContext';
-import { formatInlineAddress, isSameQuery } from '@/domain/places';
+import { getAddressLines, isSameQuery } from '@/domain/places';
 import { useAppDispatch } from '@/stores/hooks';
 import { clearRecentSearches, type RecentEntry, restoreRecentSearches } from '@/stores/placesSlice';
 
@@ -20,7 +20,7 @@ interface RecentSearchListProps {
 /** Identifies the place that an entry opens, without repeating its query. */
 function describeOpenedPlace({ search, place }: RecentEntry): string | undefined {
   if (!place) return undefined;
-  return isSameQuery(search.query, place.name) ? formatInlineAddress(place) : place.name;
+  return isSameQuery(search.query, place.name) ? getAddressLines(place).at(-1) : place.name;
 }
 
 export function RecentSearchList({ entries, onOpen }: RecentSearchListProps): ReactElement {

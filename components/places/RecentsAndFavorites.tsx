@@ -34,7 +34,7 @@ export function RecentsAndFavorites({ search }: { search: PlaceSearch }): ReactE
     <>
       {entries.length > 0 && <RecentSearchList entries={entries} onOpen={search.openRecentEntry} />}
       {favorites.length > 0 ? (
-        <PlaceList title="Favorites" places={favorites} onOpen={openPlace} />
+        <PlaceList title="Favorites" places={favorites} isCompact onOpen={openPlace} />
       ) : (
         <NoFavorites />
       )}

@@ -1,7 +1,7 @@
 export { describeAddress } from './describeAddress';
 export { MIN_QUERY_LENGTH, parseSearchInput, type SearchInput } from './parseSearchInput';
 export {
-  formatInlineAddress,
+  getAddressLines,
   getPlaceKey,
   isProviderPlace,
   isStoredPlace,

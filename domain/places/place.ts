@@ -34,8 +34,8 @@ export function getPlaceKey({ providerId, name, addressLine }: Place): string {
   return JSON.stringify([providerId, name, addressLine]);
 }
 
-export function formatInlineAddress(place: Place): string {
-  return place.addressLine.split('\n').join(', ');
+export function getAddressLines(place: Place): string[] {
+  return place.addressLine.split('\n').filter(Boolean);
 }
 
 export function isStoredPlace(value: unknown): value is StoredPlace {

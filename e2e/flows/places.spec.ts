@@ -1,7 +1,6 @@
 import { expect, test } from '../fixtures';
 import { getButton, pressButton, pressOption, pressTab, waitForStoredText } from '../interactions';
-import { dropPin } from '../mapGestures';
-import { enterQuery, openSearchResult } from '../placeSearch';
+import { dropPinNearPosition, enterQuery, openSearchResult } from '../placeSearch';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -54,9 +53,7 @@ test('a looked-up address returns to the same Geo Tools screen', async ({ page }
 });
 
 test("a pin's address opens Place Detail, which returns to Map", async ({ page }) => {
-  await pressTab(page, 'Map');
-  await page.getByText('Live position').waitFor();
-  await dropPin(page, { x: 270, y: 140 });
+  await dropPinNearPosition(page);
 
   await pressButton(page, /^Eiffel Tower/);
   await pressButton(page, 'Show on map');

@@ -4,8 +4,7 @@ import { captureScreen, openPreview } from './capture';
 import { STORAGE_V1 } from '../../test/storedData';
 import { test } from '../fixtures';
 import { pressButton, pressTab } from '../interactions';
-import { dropPin } from '../mapGestures';
-import { enterQuery, openSearchResult } from '../placeSearch';
+import { dropPinNearPosition, enterQuery, openSearchResult } from '../placeSearch';
 import { pastePoint } from '../pointInput';
 
 const REQUEST_STATES = [
@@ -29,11 +28,7 @@ const REQUEST_TRIGGERS = {
     await pastePoint(page, '48.8589, 2.2951');
     await pressButton(page, 'Reverse');
   },
-  async pin(page: Page) {
-    await pressTab(page, 'Map');
-    await page.getByText('Live position').waitFor();
-    await dropPin(page, { x: 270, y: 140 });
-  },
+  pin: dropPinNearPosition,
 };
 
 for (const [triggerName, sendRequest] of Object.entries(REQUEST_TRIGGERS)) {
