@@ -9,7 +9,7 @@ export function useCopyConvertedValue(unit: Unit): () => void {
   const store = useAppStore();
   const { copyText } = useSystemActions();
   return () => {
-    const value = selectRelatedValues(store.getState()).find(({ unitId }) => unitId === unit.id);
+    const value = selectRelatedValues(store.getState())?.find(({ unitId }) => unitId === unit.id);
     if (value) copyText(`${value.formattedValue} ${unit.symbol}`);
   };
 }

@@ -8,7 +8,6 @@ import {
   getCategory,
   getCategoryUnits,
   getUnit,
-  groupDigits,
   type InvalidInputReason,
   type TempMode,
   type Unit,
@@ -70,16 +69,11 @@ export function selectHasResult(state: RootState): boolean {
   return selectConversionResult(state).status === 'ok';
 }
 
-/** Empty while the input is empty or invalid. */
-export const selectRelatedValues = createSelector([selectConversionResult], (result) =>
-  result.status === 'ok' ? result.relatedValues : [],
-);
-
-/** The display text of each related value, by unit ID. */
-export const selectRelatedValueTexts = createSelector(
-  [selectRelatedValues],
-  (values) => new Map(values.map((value) => [value.unitId, groupDigits(value.formattedValue)])),
-);
+/** Null while the input is empty or invalid. */
+export function selectRelatedValues(state: RootState): ConvertedValue[] | null {
+  const result = selectConversionResult(state);
+  return result.status === 'ok' ? result.relatedValues : null;
+}
 
 /** Every unit of the current category, favorites first. */
 export const selectRelatedUnits = createSelector(

@@ -10,6 +10,8 @@ import { UnitLabel } from './UnitLabel';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+const COPY_ICON_SIZE = 18;
+
 interface RelatedUnitRowProps {
   unit: Unit;
   isFavorite: boolean;
@@ -25,37 +27,41 @@ export function RelatedUnitRow({ unit, isFavorite, hasResult }: RelatedUnitRowPr
       onPress={copyValue}
       style={[styles.row, !hasResult && styles.rowWithoutValue]}
     >
-      <View style={styles.content}>
-        <UnitLabel
-          name={unit.name}
-          badge={isFavorite && <Icon name="star" size={13} color="accent" />}
-          description={unit.symbol}
-          style={styles.label}
-        />
-        <RelatedValue unitId={unit.id} />
-      </View>
-      {hasResult && <Icon name="copy-outline" size={18} color="textSecondary" />}
+      <UnitLabel
+        name={unit.name}
+        badge={isFavorite && <Icon name="star" size={13} color="accent" />}
+        description={unit.symbol}
+        style={styles.label}
+      />
+      <RelatedValue unitId={unit.id} />
+      {hasResult && (
+        <View style={styles.copyIcon}>
+          <Icon name="copy-outline" size={COPY_ICON_SIZE} color="textSecondary" />
+        </View>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  // A value that does not fit beside the name wraps to its own line.
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 10,
-  },
-  // The names remain useful without a value, so the disabled row keeps its contrast.
-  rowWithoutValue: { opacity: 1 },
-  // A value that does not fit beside the name moves to its own line.
-  content: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
+    paddingVertical: 10,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md + COPY_ICON_SIZE + SPACING.lg,
   },
+  // The names remain useful without a value, so the disabled row keeps its contrast.
+  rowWithoutValue: { paddingRight: SPACING.lg, opacity: 1 },
   label: { flexGrow: 1, flexBasis: 112 },
+  copyIcon: {
+    position: 'absolute',
+    top: 0,
+    right: SPACING.lg,
+    bottom: 0,
+    justifyContent: 'center',
+  },
 });
