@@ -45,7 +45,7 @@ test('a refused paste into a field keeps its value, and the next edit removes th
   await renderCoordinates();
   enterPoint('40', '-74');
   enterText('Latitude', '-48S 2E');
-  expect(screen.getByRole('alert')).toHaveTextContent(/both a minus sign and a hemisphere/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/both a sign and a hemisphere/);
   expect(getPointTexts()).toEqual(['40', '-74']);
 
   enterText('Latitude', '4');

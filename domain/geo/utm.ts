@@ -26,7 +26,14 @@ const ZONE_WIDTH_DEG = 6;
 /** About 1 m of latitude, so that a rounded position on a latitude limit still converts. */
 const LAT_TOLERANCE_DEG = 9e-6;
 
-function findZone({ lat, lon }: GeoPoint): number {
+function roundToMicrodegrees(angleDeg: number): number {
+  return Math.round(angleDeg * 1e6) / 1e6;
+}
+
+/** Uses the displayed degrees, so that a point on a zone edge keeps its zone when pasted back. */
+function findZone(point: GeoPoint): number {
+  const lat = roundToMicrodegrees(point.lat);
+  const lon = roundToMicrodegrees(point.lon);
   const isSouthwestNorway = lat >= 56 && lat < 64 && lon >= 3 && lon < 12;
   if (isSouthwestNorway) return 32;
 

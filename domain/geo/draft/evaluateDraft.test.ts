@@ -16,8 +16,10 @@ test.each([
   ['dms', ['48', '51', '30,24', '2', '17', '40.2'], 48.8584, 2.2945],
   ['dms', ['48', '', '', '2', '', '36'], 48, 2.01],
   ['dms', ['48', '51.504', '', '2.2945', '0', '0'], 48.8584, 2.2945],
+  ['dms', ['48°', '51′', '30.24″', '2°', "17'", '40.2"'], 48.8584, 2.2945],
   ['dms', ['90', '0', '0', '180'], 90, 180],
   ['utm', ['31', '448252', '5411954.91'], 48.8584, 2.2945],
+  ['utm', ['31', '448252.00 m E', '5411954.91mN'], 48.8584, 2.2945],
   ['utm', ['31', '448 252', '5,411,954.91'], 48.8584, 2.2945],
 ] as const)('%s %j is the point %d, %d', (format, texts, lat, lon) => {
   const evaluation = evaluateDraft(createTypedDraft(format, texts));
@@ -44,6 +46,9 @@ test.each([
   ['dd', ['0', '-180.1'], 'lon', 'out-of-range', -180, 180],
   ['dd', ['abc', '2'], 'lat', 'not-a-number', -90, 90],
   ['dd', ['2° W', '2'], 'lat', 'not-a-number', -90, 90],
+  ['dd', ['2.29E', '2'], 'lat', 'not-a-number', -90, 90],
+  ['dd', ['48d51m30s', '2'], 'lat', 'not-a-number', -90, 90],
+  ['dd', ['0030.5N', '2'], 'lat', 'not-a-number', -90, 90],
   ['dms', ['-0', '30'], 'latDegrees', 'out-of-range', 0, 90],
   ['dms', ['48', '60'], 'latMinutes', 'out-of-range', 0, 60],
   ['dms', ['48.5', '30'], 'latDegrees', 'not-an-integer', 0, 90],
@@ -54,6 +59,8 @@ test.each([
   ['utm', ['3.5'], 'zone', 'not-an-integer', 1, 60],
   ['utm', ['31', '44.5'], 'easting', 'out-of-range', 100_000, 900_000],
   ['utm', ['31', '5411955'], 'easting', 'out-of-range', 100_000, 900_000],
+  ['utm', ['31', '411955mN'], 'easting', 'not-a-number', 100_000, 900_000],
+  ['utm', ['31', '448,252'], 'easting', 'ambiguous-separator', 100_000, 900_000],
   ['utm', ['31', '448252', '9500000'], 'northing', 'out-of-range', 0, 9_328_000],
   ['utm', ['31', '448252', '411,955'], 'northing', 'ambiguous-separator', 0, 10_000_000],
 ] as const)('%s %j has an error at %s: %s', (format, texts, field, reason, min, max) => {

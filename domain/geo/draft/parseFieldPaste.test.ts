@@ -40,6 +40,27 @@ test.each([
   expect(parseFieldPaste(createTypedDraft('dd', [previousText]), 'lat', text)).toBeNull();
 });
 
+test.each([
+  ['lat', '-33 51'],
+  ['lon', '002 17.670'],
+  ['latDegrees', '48 51,504'],
+] as const)('in %s, %j is refused, since it may be degrees and minutes', (field, text) => {
+  expect(parseFieldPaste(createEmptyDraft(), field, text)).toEqual({
+    status: 'invalid',
+    reason: 'ambiguous-minutes',
+  });
+});
+
+test.each([
+  ['before', '4.5, 7.2512'],
+  ['inside', '14.5, 7.252'],
+])('a pair inserted %s the previous text is a candidate', (_position, text) => {
+  expect(parseFieldPaste(createTypedDraft('dd', ['12']), 'lat', text)).toEqual({
+    status: 'ambiguous',
+    candidates: expect.arrayContaining([{ lat: 4.5, lon: 7.25 }]),
+  });
+});
+
 test('a pair that replaces a selected text of equal length is a paste', () => {
   expect(parseFieldPaste(createTypedDraft('dd', ['48.8584']), 'lat', '40, -74')).toEqual({
     status: 'ok',

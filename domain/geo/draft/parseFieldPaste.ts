@@ -1,10 +1,12 @@
 import type { DraftField, PointDraft } from './pointDraft';
 import { readField } from './readField';
+import { normalizeNumericText } from '../../text/normalizeNumericText';
 import { parseApproximateNumber } from '../../units';
 import { parseCoordinates } from '../parsing/parseCoordinates';
 import {
   type CoordinateErrorReason,
   type CoordinateParseResult,
+  createFailure,
   mergeInterpretations,
 } from '../parsing/parseResult';
 
@@ -15,6 +17,9 @@ const SINGLE_VALUE_REASONS: CoordinateErrorReason[] = [
   'missing-coordinate',
 ];
 
+/** In the field of one axis, "48 51" is as likely to be 48°51′ as a pair. */
+const WHOLE_MINUTES_PATTERN = /^[-+]?\d{1,3} [0-5]\d$/;
+
 /** True when one text is the other with at most one character inserted. */
 function isSingleKeystroke(previousText: string, text: string): boolean {
   const [shorter, longer] =
@@ -24,10 +29,21 @@ function isSingleKeystroke(previousText: string, text: string): boolean {
   return shorter.slice(index) === longer.slice(index + 1);
 }
 
-/** A paste replaces a selection or is appended at the cursor, and `text` does not show which. */
+/** Returns each text whose insertion at some index of `previousText` gives `text`. */
+function findInsertions(previousText: string, text: string): string[] {
+  const insertedLength = text.length - previousText.length;
+  if (insertedLength <= 0) return [];
+  return Array.from({ length: previousText.length + 1 }, (_value, index) => index)
+    .filter((index) => text.slice(0, index) + text.slice(index + insertedLength) === previousText)
+    .map((index) => text.slice(index, index + insertedLength));
+}
+
+/** A paste replaces a selection or is inserted at the cursor, and `text` does not show which. */
 function parsePastedText(previousText: string, text: string): CoordinateParseResult {
-  const appendedText = text.startsWith(previousText) ? text.slice(previousText.length) : '';
-  return mergeInterpretations([parseCoordinates(text), parseCoordinates(appendedText)]);
+  if (WHOLE_MINUTES_PATTERN.test(normalizeNumericText(text))) {
+    return createFailure('ambiguous-minutes');
+  }
+  return mergeInterpretations([text, ...findInsertions(previousText, text)].map(parseCoordinates));
 }
 
 /**

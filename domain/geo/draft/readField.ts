@@ -43,6 +43,18 @@ export const FIELD_RANGES: Record<DraftField, FieldRange> = {
   northing: { min: 0, max: FALSE_NORTHING_M },
 };
 
+/** The unit that is often copied with a value, as in "448252.00 m E". */
+const UNIT_SUFFIX_PATTERNS: Partial<Record<DraftField, RegExp>> = {
+  latDegrees: /[°º]$/,
+  latMinutes: /['′’]$/,
+  latSeconds: /["″”]$/,
+  lonDegrees: /[°º]$/,
+  lonMinutes: /['′’]$/,
+  lonSeconds: /["″”]$/,
+  easting: /m? ?e?$/i,
+  northing: /m? ?n?$/i,
+};
+
 const POSSIBLY_GROUPED_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** True when `text` is an integer that is below a positive `range.min` only for lack of digits. */
@@ -52,10 +64,19 @@ export function needsMoreDigits(text: string, range: FieldRange): boolean {
   return digits.replace(/^0+/, '').length < String(range.min).length;
 }
 
+function normalizeFieldText(field: DraftField, text: string): string {
+  return normalizeNumericText(text)
+    .replace(UNIT_SUFFIX_PATTERNS[field] ?? '', '')
+    .trim();
+}
+
 function parseFieldNumber(
   field: DraftField,
   text: string,
 ): ReturnType<typeof parseApproximateNumber> {
+  // "2.29E" is a longitude, not an unfinished exponent.
+  if (field === 'lat' && text.endsWith('E')) return { status: 'invalid', reason: 'not-a-number' };
+
   const angleDeg = field === 'lat' || field === 'lon' ? parseSingleAngle(text, field) : null;
   return angleDeg === null ? parseApproximateNumber(text) : { status: 'ok', value: angleDeg };
 }
@@ -65,18 +86,21 @@ function findValueError(
   text: string,
   value: number,
 ): FieldError['reason'] | null {
+  const isDistance = field === 'easting' || field === 'northing';
+  if (isDistance && POSSIBLY_GROUPED_PATTERN.test(text)) return 'ambiguous-separator';
+
   const { min, max, isMaxExclusive } = FIELD_RANGES[field];
   // The sign of "-0" degrees would otherwise be dropped.
   const hasForbiddenSign = min >= 0 && text.startsWith('-');
   const isAboveMax = isMaxExclusive ? value >= max : value > max;
   if (hasForbiddenSign || value < min || isAboveMax) return 'out-of-range';
   if (field === 'zone' && !Number.isInteger(value)) return 'not-an-integer';
-  if (field === 'northing' && POSSIBLY_GROUPED_PATTERN.test(text)) return 'ambiguous-separator';
   return null;
 }
 
 /** Validates one field by the rules that do not depend on any other field. */
-export function readField(field: DraftField, text: string): FieldReading {
+export function readField(field: DraftField, rawText: string): FieldReading {
+  const text = normalizeFieldText(field, rawText);
   const range = FIELD_RANGES[field];
   const parsed = parseFieldNumber(field, text);
   if (parsed.status === 'empty' || needsMoreDigits(text, range)) return { status: 'incomplete' };
@@ -84,7 +108,7 @@ export function readField(field: DraftField, text: string): FieldReading {
     return { status: 'invalid', error: { reason: parsed.reason, range } };
   }
 
-  const reason = findValueError(field, normalizeNumericText(text), parsed.value);
+  const reason = findValueError(field, text, parsed.value);
   if (reason !== null) return { status: 'invalid', error: { reason, range } };
   return { status: 'ok', value: parsed.value };
 }

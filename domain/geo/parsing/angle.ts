@@ -47,6 +47,15 @@ const MARKS_BY_PART_INDEX = [
   ['"', 'sec', 'second', 'seconds'],
 ];
 
+/** True for a label, a hemisphere or the name of a mark. */
+export function isAngleWord(word: string): boolean {
+  return (
+    AXES_BY_LABEL.has(word) ||
+    HEMISPHERES_BY_WORD.has(word) ||
+    MARKS_BY_PART_INDEX.some((marks) => marks.includes(word))
+  );
+}
+
 /** Removes the first or else the last token if it is a key of `valuesByWord`. */
 function extractAffix<Value>(
   tokens: Token[],
@@ -90,7 +99,14 @@ export function getStatedAxis(angle: Angle): Axis | undefined {
   return angle.labelAxis ?? angle.hemisphere?.axis;
 }
 
+/** True when leading zeros hide excess digits: "0051" is 0°51′, and "51 004" is 51.004′. */
+function hasPackedDigits({ parts }: Angle): boolean {
+  return parts.some((part, index) => (index === 0 ? /^[-+]?0\d{3}/ : /^0\d{2}/).test(part));
+}
+
 export function findAngleError(angle: Angle): CoordinateErrorReason | null {
+  if (hasPackedDigits(angle)) return 'packed-digits';
+
   const [degreesText = '', minutesText = '0', secondsText = '0'] = angle.parts;
   if (Number(minutesText) >= 60) return 'minutes-out-of-range';
   if (Number(secondsText) >= 60) return 'seconds-out-of-range';

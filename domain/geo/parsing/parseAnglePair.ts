@@ -5,6 +5,7 @@ import {
   calculateAngleDeg,
   findAngleError,
   getStatedAxis,
+  isAngleWord,
   readAngle,
 } from './angle';
 import {
@@ -61,11 +62,23 @@ function isSingleAngle(tokens: Token[]): boolean {
   return angle !== null && (hasExplicitParts(angle) || angle.labelAxis !== undefined);
 }
 
+function isUnknownToken({ kind, text }: Token): boolean {
+  return kind === 'unknown' || (kind === 'word' && !isAngleWord(text));
+}
+
+/** True when the numbers form two angles with fractions or minutes, unlike those of an address. */
+function hasCoordinateNumbers(tokens: Token[]): boolean {
+  const numericTokens = tokens.filter(({ kind }) => kind === 'number' || kind === 'mark');
+  const fractionCount = numericTokens.filter(({ text }) => /\.\d\d|'/.test(text)).length;
+  return fractionCount >= 2 && findPairs(numericTokens).length > 0;
+}
+
 /** Names the reason why `tokens` cannot be read as two angles. */
 function diagnoseTokens(tokens: Token[]): CoordinateErrorReason {
   const kinds = tokens.map(({ kind }) => kind);
   if (kinds.includes('ambiguous-number')) return 'ambiguous-comma';
   if (findPairs(tokens.filter(({ kind }) => kind !== 'dash')).length > 0) return 'ambiguous-dash';
+  if (tokens.some(isUnknownToken) && hasCoordinateNumbers(tokens)) return 'unknown-word';
 
   const hasNumberAfterPair = tokens
     .slice(0, Math.min(kinds.lastIndexOf('number'), MAX_PAIR_TOKEN_COUNT) + 1)

@@ -20,6 +20,8 @@ test.each([
   'https://www.openstreetmap.org/?mlon=2.2945&mlat=48.8584#map=12/48.86/2.28',
   'https://www.bing.com/maps?cp=48.8584~2.2945&lvl=16',
   'https://yandex.com/maps/?ll=2.2945%2C48.8584&z=16',
+  'https://yandex.com/maps/?ll=2.28,48.86&whatshere%5Bpoint%5D=2.2945,48.8584',
+  'https://www.bing.com/maps?cp=48.86~2.28&sp=point.48.8584_2.2945_Eiffel',
   'https://example.com/map?lng=2.2945&lat=48.8584',
 ])('finds the Eiffel Tower in %j', (link) => {
   expect(measureErrorM(parseCoordinates(link), { lat: 48.8584, lon: 2.2945 })).toBeLessThan(0.001);
@@ -32,8 +34,29 @@ test.each(['geo:10,20', 'https://maps.google.com/?q=10,20'])(
   },
 );
 
-test('offers each stop of a route', () => {
-  expect(parseCoordinates('https://www.google.com/maps/dir/1.5,-2.5/3.5,4.5/@2,1,7z')).toEqual({
+test.each([
+  'https://maps.apple.com/?ll=40.2,-111.6&q=24/7',
+  'https://www.google.com/maps/place/50+E+20+N/@40.2,-111.6,17z',
+  'geo:40.2,-111.6?q=7+11',
+])('the numeric name in %j is not a point', (link) => {
+  expect(parseCoordinates(link)).toEqual({ status: 'ok', point: { lat: 40.2, lon: -111.6 } });
+});
+
+test('offers both axis orders for an unknown service', () => {
+  expect(parseCoordinates('https://example.com/map?center=2.2945,48.8584')).toEqual({
+    status: 'ambiguous',
+    candidates: [
+      { lat: 2.2945, lon: 48.8584 },
+      { lat: 48.8584, lon: 2.2945 },
+    ],
+  });
+});
+
+test.each([
+  'https://www.google.com/maps/dir/1.5,-2.5/3.5,4.5/@2,1,7z',
+  'https://www.openstreetmap.org/directions?route=1.5,-2.5;3.5,4.5#map=7/2.0/1.0',
+])('offers each stop of the route %j', (link) => {
+  expect(parseCoordinates(link)).toEqual({
     status: 'ambiguous',
     candidates: [
       { lat: 1.5, lon: -2.5 },

@@ -8,8 +8,11 @@ import { tokenizeText } from './tokenize';
 type PairExtractor = (link: string) => string[];
 
 const LINK_PATTERN = /\bgeo:|^@-?\d|[a-z]:\/\/|[a-z]\.[a-z]{2,}[/?]/i;
-/** These services write the longitude first. */
-const LON_FIRST_HOST_PATTERN = /(?:^|[/.])(?:yandex|2gis)\.[a-z.]+\//;
+const LAT_FIRST_LINK_PATTERN =
+  /\bgeo:|^@|\b(?:google|apple|openstreetmap|osm|bing|waze)\.[a-z.]+[/?]/;
+const LON_FIRST_LINK_PATTERN = /\byandex\.[a-z.]+[/?]/;
+/** Absent from numeric names and addresses, such as "24/7" and "50 E 20 N". */
+const PAIR_SYNTAX_PATTERN = /[,.°~]/;
 
 function findCaptures(link: string, pattern: RegExp): string[] {
   return [...link.matchAll(pattern)].map((match) => match.slice(1).join(', '));
@@ -23,7 +26,7 @@ function findParameters(link: string, names: string): string[] {
 function findAxisParameters(link: string, latNames: string, lonNames: string): string[] {
   const [latText] = findParameters(link, latNames);
   const [lonText] = findParameters(link, lonNames);
-  return latText && lonText ? [`lat ${latText} lon ${lonText}`] : [];
+  return latText && lonText ? [`lat ${latText}, lon ${lonText}`] : [];
 }
 
 function findPathSegments(link: string): string[] {
@@ -41,9 +44,9 @@ function findGeoUriPath(link: string): string[] {
   return findCaptures(link, /geo:([^,]+),([^,;?]+)(?:,[^,;?]*)?(?:[;?]|$)/g);
 }
 
-function findGoogleViewport(link: string): string[] {
+function findViewport(link: string, pattern: RegExp): string[] {
   // The viewport center of a route is none of its stops.
-  return link.includes('/dir/') ? [] : findCaptures(link, /@(-?[\d.]+),(-?[\d.]+)/g);
+  return /\/dir(?:ections)?[/?]/.test(link) ? [] : findCaptures(link, pattern);
 }
 
 /** In order of precedence: a marked place comes before the center of the viewport. */
@@ -51,12 +54,15 @@ const PAIR_EXTRACTORS: PairExtractor[] = [
   (link) => findCaptures(link, /!3d(-?[\d.]+)!4d(-?[\d.]+)/g),
   (link) => findAxisParameters(link, 'mlat', 'mlon'),
   (link) => findParameters(link, 'q|query|coordinate|destination|daddr|pt'),
+  (link) => findCaptures(link, /whatshere\[point\]=([^&#]*)/g),
+  (link) => findCaptures(link, /sp=point\.(-?[\d.]+)_(-?[\d.]+)/g),
+  (link) => findParameters(link, 'route').flatMap((route) => route.split(';')),
   findPathSegments,
   findGeoUriPath,
   (link) => findAxisParameters(link, 'lat|latitude', 'lon|lng|longitude'),
   (link) => findParameters(link, 'll|center|cp'),
-  findGoogleViewport,
-  (link) => findCaptures(link, /[#&]map=[\d.]+\/(-?[\d.]+)\/(-?[\d.]+)/g),
+  (link) => findViewport(link, /@(-?[\d.]+),(-?[\d.]+)/g),
+  (link) => findViewport(link, /[#&]map=[\d.]+\/(-?[\d.]+)\/(-?[\d.]+)/g),
 ];
 
 /** Returns null when `link` has a malformed percent escape. */
@@ -67,6 +73,12 @@ function decodeLink(link: string): string | null {
     if (error instanceof URIError) return null;
     throw error;
   }
+}
+
+/** The axes that can come first in a pair of `link`: both, if its service is unknown. */
+function getFirstAxes(link: string): Axis[] {
+  if (LON_FIRST_LINK_PATTERN.test(link)) return ['lon'];
+  return LAT_FIRST_LINK_PATTERN.test(link) ? ['lat'] : ['lat', 'lon'];
 }
 
 function parsePairText(pairText: string, firstAxis: Axis): CoordinateParseResult {
@@ -94,10 +106,11 @@ export function parseLink(encodedLink: string): CoordinateParseResult {
   if (decodedLink === null) return createFailure('malformed-link');
 
   const link = normalizeNumericText(decodedLink).toLowerCase();
-  const firstAxis = LON_FIRST_HOST_PATTERN.test(link) ? 'lon' : 'lat';
+  const firstAxes = getFirstAxes(link);
   for (const extractPairs of PAIR_EXTRACTORS) {
     const results = extractPairs(link)
-      .map((pairText) => parsePairText(pairText, firstAxis))
+      .filter((pairText) => PAIR_SYNTAX_PATTERN.test(pairText))
+      .flatMap((pairText) => firstAxes.map((firstAxis) => parsePairText(pairText, firstAxis)))
       .filter(isCoordinateResult);
     if (results.length > 0) return mergeInterpretations(results);
   }

@@ -5,11 +5,14 @@ export type CoordinateErrorReason =
   | 'empty'
   | 'too-long' // over MAX_COORDINATE_TEXT_LENGTH
   | 'unrecognized' // "Eiffel Tower"
+  | 'unknown-word' // "48.85 N 2.29 O": east in German, west in French
   | 'missing-coordinate' // "48.8584"
   | 'too-many-values' // "48.8584, 2.2945, 35"
   | 'ambiguous-comma' // "10,20": one number or two
   | 'ambiguous-dash' // "48.85 - 2.29": a separator or a minus sign
   | 'ambiguous-grouping' // "48 51 2": no mark shows where the latitude ends
+  | 'ambiguous-minutes' // "48 51.504": one angle or two
+  | 'packed-digits' // "4851N 00218E": degrees and minutes in one number
   | 'duplicate-axis' // "48N 2S"
   | 'label-conflict' // "lat 48E lon 2N"
   | 'sign-conflict' // "-48S 2E"

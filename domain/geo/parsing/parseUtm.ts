@@ -13,6 +13,13 @@ const BAND_TOLERANCE_DEG = 0.001;
 const EASTING_LABELS = ['e', 'me', 'east', 'easting', 'x'];
 const NORTHING_LABELS = ['n', 'mn', 'north', 'northing', 'y'];
 
+/** An easting and a northing with the same thousands separator: "448,252 5,411,955". */
+const GROUPED_DISTANCES_PATTERN = /\b(\d{3})([,. '])(\d{3}\D.*?\b\d)\2(\d{3})\2(\d{3})(?!\d)/;
+
+export function ungroupUtmDigits(text: string): string {
+  return text.replace(GROUPED_DISTANCES_PATTERN, '$1$3$4$5');
+}
+
 /** Every easting has six integer digits, and no angle does. */
 export function isUtmLike(tokens: Token[]): boolean {
   const numbers = tokens.filter(({ kind }) => kind === 'number');

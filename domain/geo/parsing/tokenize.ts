@@ -5,7 +5,7 @@ export interface Token {
     | 'word'
     | 'mark' // ° ' " and the ":" or "-" that joins the parts of an angle
     | 'separator'
-    | 'dash' // a hyphen that is not attached to a number
+    | 'dash' // a hyphen that can be a separator
     | 'unknown';
   /** Lower case. */
   text: string;
@@ -14,8 +14,10 @@ export interface Token {
 const DEGREE_MARK_PATTERN = /[º˚⁰*]/g;
 const MINUTE_MARK_PATTERN = /[′‘’´`ʹʼ]/g;
 const SECOND_MARK_PATTERN = /[″“”„ʺ]|''/g;
-/** A quote that does not follow a digit cannot mark seconds, so it opens a quotation. */
-const QUOTATION_PATTERN = /(^|\D)"([^"]*)"/g;
+/** A quote that does not follow a digit cannot be a mark, so it opens a quotation. */
+const QUOTATION_PATTERN = /(^|\D)(["'])(.*?)\2/g;
+/** Nautical charts put the mark before the fraction: 51'.504. */
+const MARK_BEFORE_FRACTION_PATTERN = /(\d)([°'"])(\.\d+)/g;
 const DATUM_PATTERN = /wgs[ -]?84/g;
 /** Digits with their inner marks, a word with its abbreviation period, or any other character. */
 const LEXEME_PATTERN = /[-+:]?\.?\d+(?:[.,]\d+)*|[a-z]+(?:\.(?!\d))?|\S/gu;
@@ -50,11 +52,14 @@ function tokenizeDigitRun(digitRun: string): Token[] {
   });
 }
 
-function tokenizeNumericLexeme(lexeme: string, previousCharacter: string): Token[] {
-  // As in "48:51:30" and "48-51-30".
-  const isJoined = /\d/.test(previousCharacter) && /^[-:]/.test(lexeme);
-  if (isJoined) return [{ kind: 'mark', text: ':' }, ...tokenizeDigitRun(lexeme.slice(1))];
-  return tokenizeDigitRun(lexeme.replace(':', ''));
+function tokenizeNumericLexeme(lexeme: string, precedingText: string): Token[] {
+  const isJoined = /^[-:]/.test(lexeme) && /\d$/.test(precedingText);
+  if (!isJoined) return tokenizeDigitRun(lexeme.replace(':', ''));
+
+  // "48:51:30" and "48-51-30" are one angle, but a fraction ends the first angle of "48.85-2.29".
+  const isDash = lexeme.startsWith('-') && /\.\d+$/.test(precedingText);
+  const delimiter: Token = isDash ? { kind: 'dash', text: '-' } : { kind: 'mark', text: ':' };
+  return [delimiter, ...tokenizeDigitRun(lexeme.slice(1))];
 }
 
 function tokenizeOtherLexeme(lexeme: string, previousToken: Token | undefined): Token[] {
@@ -72,7 +77,8 @@ function normalizeMarks(text: string): string {
     .replace(DEGREE_MARK_PATTERN, '°')
     .replace(MINUTE_MARK_PATTERN, "'")
     .replace(SECOND_MARK_PATTERN, '"')
-    .replace(QUOTATION_PATTERN, '$1 $2 ');
+    .replace(QUOTATION_PATTERN, '$1 $3 ')
+    .replace(MARK_BEFORE_FRACTION_PATTERN, '$1$3$2');
 }
 
 /** In "48d51m30s 2d17m40s" the letter s marks seconds, since both angles cannot be south. */
@@ -90,7 +96,7 @@ export function tokenizeText(normalizedText: string): Token[] {
   for (const match of text.matchAll(LEXEME_PATTERN)) {
     const [lexeme] = match;
     const lexemeTokens = /\d/.test(lexeme)
-      ? tokenizeNumericLexeme(lexeme, text.charAt(match.index - 1))
+      ? tokenizeNumericLexeme(lexeme, text.slice(0, match.index))
       : tokenizeOtherLexeme(lexeme, tokens.at(-1));
     tokens.push(...lexemeTokens);
   }
