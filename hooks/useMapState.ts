@@ -1,6 +1,6 @@
 import { type Dispatch, useEffect, useReducer } from 'react';
 
-import { type Fix, getPositionQuality, type Position } from '@/domain/location';
+import { getPositionQuality, type Position } from '@/domain/location';
 import {
   calculateZoomToFitCircle,
   INITIAL_MAP_STATE,
@@ -9,38 +9,45 @@ import {
   reduceMapState,
 } from '@/domain/map';
 
-import type { MapLayout } from './useMapLayout';
+import { type MapLayout, useMapLayout } from './useMapLayout';
 
 /** The radius to show around a fix that has no accuracy circle. */
 const UNKNOWN_ACCURACY_RADIUS_M = 100;
 
-function calculateFitZoom(fix: Fix, { viewportSize, padding }: MapLayout): number {
-  const radiusM = fix.accuracyM ?? UNKNOWN_ACCURACY_RADIUS_M;
-  return calculateZoomToFitCircle({ center: fix, radiusM, viewportSize, padding });
+interface MapController {
+  mapState: MapState;
+  layout: MapLayout;
+  dispatch: Dispatch<MapEvent>;
+}
+
+function getCardKey({ pin }: MapState, position: Position | null): string {
+  if (pin) return 'pin';
+  return position ? getPositionQuality(position) : 'no-position';
+}
+
+function createPositionEvent(position: Position, { viewportSize, padding }: MapLayout): MapEvent {
+  const { lat, lon, accuracyM } = position.fix;
+  const center = { lat, lon };
+  const radiusM = accuracyM ?? UNKNOWN_ACCURACY_RADIUS_M;
+  const zoom = calculateZoomToFitCircle({ center, radiusM, viewportSize, padding });
+  const fit = { zoom, bottomPadding: padding.bottom, quality: getPositionQuality(position) };
+  return { type: 'position-updated', center, fit };
 }
 
 /** The camera and the pin. A position moves the camera only once its card has been measured. */
-export function useMapState(
-  position: Position | null,
-  layout: MapLayout,
-  isFocused: boolean,
-): [MapState, Dispatch<MapEvent>] {
-  const [state, dispatch] = useReducer(reduceMapState, INITIAL_MAP_STATE);
-  const fix = isFocused && layout.isCardMeasured ? position?.fix : undefined;
-  const fitZoom = fix && calculateFitZoom(fix, layout);
-  const quality = position && getPositionQuality(position);
-  const isFitRequested = state.isFollowing && state.lastFit === null;
+export function useMapState(position: Position | null, isFocused: boolean): MapController {
+  const [mapState, dispatch] = useReducer(reduceMapState, INITIAL_MAP_STATE);
+  const layout = useMapLayout(getCardKey(mapState, position));
 
-  // `isFitRequested` is a dependency so that Recenter does not wait for the next fix.
-  useEffect(() => {
-    if (!fix || !quality || fitZoom === undefined) return;
-    const center = { lat: fix.lat, lon: fix.lon };
-    dispatch({ type: 'position-updated', center, quality, fitZoom });
-  }, [fix, quality, fitZoom, isFitRequested]);
+  if (position && isFocused && layout.isCardMeasured) {
+    // Dispatched during render, so that a fix and its camera target share one commit.
+    const event = createPositionEvent(position, layout);
+    if (reduceMapState(mapState, event) !== mapState) dispatch(event);
+  }
 
   useEffect(() => {
     if (!isFocused) dispatch({ type: 'canvas-unmounted' });
   }, [isFocused]);
 
-  return [state, dispatch];
+  return { mapState, layout, dispatch };
 }

@@ -2,8 +2,10 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createFakeLocationService } from '@/dev/location/fakeLocationService';
 import { createFix, type LocationScenario } from '@/dev/location/locationScenarios';
+import type { GeoPoint } from '@/domain/geo';
 import type { Fix } from '@/domain/location';
 
+import { getMapCanvasProps } from './mapCanvas';
 import { advanceTimersBy, renderApp } from './renderApp';
 
 /** Opens the app on Map, with the location scenario's first update delivered. */
@@ -20,6 +22,10 @@ export async function renderMap(
   }
 
   return { ...services, locationService, emitFix };
+}
+
+export async function dropPin(point: GeoPoint) {
+  await act(async () => getMapCanvasProps().onLongPress?.(point));
 }
 
 /** Reports the card's height, since Jest has no layout engine. */

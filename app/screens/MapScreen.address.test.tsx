@@ -1,14 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/test/interactions';
-import { getMapCanvasProps } from '@/test/mapCanvas';
+import { dropPin } from '@/test/map';
 import { queryButton, renderPlaces, waitForResponse } from '@/test/places';
 import { advanceTimersBy } from '@/test/renderApp';
 
 const NEAR_EIFFEL_TOWER = { lat: 48.8594, lon: 2.2945 };
 const ATLANTIC_OCEAN = { lat: 0, lon: -30 };
-
-const dropPin = (point) => act(async () => getMapCanvasProps().onLongPress?.(point));
 
 test("a dropped pin's address opens Place Detail", async () => {
   await renderPlaces('ok', { initialTab: 'Map' });

@@ -2,11 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { setWindowSize } from '@/test/deviceEvents';
 import { pressButton, pressTab } from '@/test/interactions';
-import { measureMapCard, renderMap } from '@/test/map';
+import { dropPin, measureMapCard, renderMap } from '@/test/map';
 import { getMapCanvasProps } from '@/test/mapCanvas';
 
 const START_POINT = { lat: 48.8584, lon: 2.2945 };
 const NEXT_POINT = { lat: 48.86, lon: 2.3 };
+const PIN_POINT = { lat: 48.85, lon: 2.29 };
 
 const getCameraTarget = () => getMapCanvasProps().cameraTarget;
 const getRecenterButton = () => screen.getByRole('button', { name: 'Recenter' });
@@ -88,6 +89,63 @@ describe.each(['stale', 'imprecise'] as const)(
     });
   },
 );
+
+describe('a card that grows', () => {
+  test('fits the circle again', async () => {
+    setWindowSize({ width: 360, height: 640 });
+    await renderMeasuredMap();
+
+    await measureMapCard(400);
+
+    const { padding } = getMapCanvasProps();
+    expect(calculateCircleDiameter()).toBeLessThan(640 - padding.top - padding.bottom);
+  });
+
+  test('keeps a zoom that the user chose', async () => {
+    await renderMeasuredMap();
+    await zoomMap(10);
+    const previousTarget = getCameraTarget();
+
+    await measureMapCard(400);
+
+    expect(getCameraTarget()).toBe(previousTarget);
+  });
+});
+
+describe('a dropped pin', () => {
+  test('stays centered at the current zoom while fixes arrive', async () => {
+    const { emitFix } = await renderMeasuredMap();
+
+    await dropPin(PIN_POINT);
+    await measureMapCard(400);
+    await emitFix(NEXT_POINT);
+
+    expect(getCameraTarget()).toEqual({ center: PIN_POINT });
+    expect(getRecenterButton()).not.toBeSelected();
+  });
+
+  test('resumes following when it is removed', async () => {
+    await renderMeasuredMap();
+    await dropPin(PIN_POINT);
+    await measureMapCard(400);
+
+    await pressButton('Remove pin');
+    await measureMapCard();
+
+    expect(getCameraTarget()).toEqual({ center: START_POINT });
+  });
+
+  test('does not resume following that a drag stopped', async () => {
+    await renderMeasuredMap();
+    await dragMap();
+    await dropPin(PIN_POINT);
+
+    await pressButton('Remove pin');
+    await measureMapCard();
+
+    expect(getCameraTarget()).toEqual({ center: PIN_POINT });
+  });
+});
 
 test('stops following after a drag', async () => {
   const { emitFix } = await renderMeasuredMap();

@@ -2,16 +2,12 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { pressButton, pressOption, pressTab } from '@/test/interactions';
-import { measureMapCard, renderMap } from '@/test/map';
+import { dropPin, measureMapCard, renderMap } from '@/test/map';
 import { getMapCanvasProps } from '@/test/mapCanvas';
 
 /** 0.001° of latitude, or 111 m, north of the fake position. */
 const PIN_POINT = { lat: 48.8594, lon: 2.2945 };
 const LISBON = { point: { lat: 38.7223, lon: -9.1393 }, label: 'Lisbon' };
-
-async function dropPin(point = PIN_POINT) {
-  await act(async () => getMapCanvasProps().onLongPress?.(point));
-}
 
 test.each([
   ['precise', PIN_POINT, '111 m N of you'],
@@ -31,7 +27,7 @@ test.each([
 
 test('copies a pin while location access is denied', async () => {
   const { systemService } = await renderMap('denied');
-  await dropPin();
+  await dropPin(PIN_POINT);
 
   await pressButton('Copy pin coordinates');
 
@@ -61,7 +57,7 @@ test('the accessibility action drops a pin at the map center', async () => {
 test('Android Back closes the pin sheet and stays on Map', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderMap();
-  await dropPin();
+  await dropPin(PIN_POINT);
   const handleBackPress = jest.fn(addEventListener.mock.lastCall![1] as () => boolean);
 
   await act(async () => handleBackPress());

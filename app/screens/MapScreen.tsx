@@ -10,9 +10,7 @@ import { PositionPanel } from '@/components/map/PositionPanel';
 import { RecenterButton } from '@/components/map/RecenterButton';
 import { EdgeFade } from '@/components/ui/EdgeFade';
 import { SPACING } from '@/constants/theme';
-import { getPositionQuality } from '@/domain/location';
 import { useLocation } from '@/hooks/useLocation';
-import { useMapLayout } from '@/hooks/useMapLayout';
 import { useMapState } from '@/hooks/useMapState';
 
 import type { TabParamList } from '../navigation/routes';
@@ -24,8 +22,7 @@ export function MapScreen({
   const isFocused = useIsFocused();
   const location = useLocation(isFocused);
   const { position } = location;
-  const layout = useMapLayout(position ? getPositionQuality(position) : 'no-position');
-  const [mapState, dispatch] = useMapState(position, layout, isFocused);
+  const { mapState, layout, dispatch } = useMapState(position, isFocused);
 
   useEffect(() => {
     if (!route.params) return;
@@ -48,7 +45,7 @@ export function MapScreen({
       <EdgeFade edge="top" height={layout.padding.top + SPACING.lg} />
       {position && (
         <RecenterButton
-          isFollowing={mapState.isFollowing}
+          isFollowing={mapState.followMode === 'on'}
           bottomInset={layout.padding.bottom}
           onPress={() => dispatch({ type: 'recenter-pressed' })}
         />

@@ -49,7 +49,7 @@ export function PinPanel({ pin, position, onClose }: PinPanelProps): ReactElemen
     <>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <AppText role="heading" variant="section">
+          <AppText role="heading" variant="section" style={styles.title}>
             {label}
           </AppText>
           {position && (
@@ -84,4 +84,6 @@ export function PinPanel({ pin, position, onClose }: PinPanelProps): ReactElemen
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   texts: { flex: 1 },
+  // Keeps a right-to-left name aligned with the distance below it.
+  title: { textAlign: 'left' },
 });

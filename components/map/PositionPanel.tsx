@@ -20,11 +20,16 @@ export function PositionPanel({ location }: { location: DeviceLocation }): React
   const locationNotice = <LocationNotice location={location} fallbackHint={FALLBACK_HINT} />;
   if (!position) return state.status === 'locating' ? <ReadoutSkeleton /> : locationNotice;
 
-  const hasFailed = state.status === 'failed';
+  const hasApproximateNotice =
+    position.accuracyLevel === 'approximate' && state.status !== 'failed';
+  const hasNotice =
+    hasApproximateNotice || state.status === 'failed' || state.status === 'timed-out';
   return (
     <>
-      {(hasFailed || position.accuracyLevel === 'approximate') && (
-        <View style={styles.notice}>{hasFailed ? locationNotice : <ApproximateNotice />}</View>
+      {hasNotice && (
+        <View style={styles.notice}>
+          {hasApproximateNotice ? <ApproximateNotice /> : locationNotice}
+        </View>
       )}
       <PositionReadout position={position} />
     </>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/stores/hooks';
@@ -6,8 +6,12 @@ import { selectCoordinateFormat, setCoordinateFormat } from '@/stores/preference
 
 import { FormatPicker } from '../coordinates/FormatPicker';
 
-/** A `FormatPicker` bound to the stored preference. */
-export function PreferredFormatPicker({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+/** A `FormatPicker` bound to the stored preference. Memoized, since each fix renders its parent. */
+export const PreferredFormatPicker = memo(function PreferredFormatPicker({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactElement {
   const dispatch = useAppDispatch();
   const format = useAppSelector(selectCoordinateFormat);
   return (
@@ -17,4 +21,4 @@ export function PreferredFormatPicker({ style }: { style?: StyleProp<ViewStyle> 
       style={style}
     />
   );
-}
+});

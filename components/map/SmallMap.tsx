@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { RADII, SCREEN_GUTTER } from '@/constants/theme';
+import { RADII, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { createThemedStyles, useTheme } from '@/context/ThemeContext';
 import type { GeoPoint } from '@/domain/geo';
@@ -18,7 +18,9 @@ interface SmallMapProps {
   maxZoom?: number;
 }
 
-const PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };
+const NO_PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };
+/** Moves the Google logo out of the rounded corner without moving the center. */
+const LOGO_PADDING: EdgePadding = { ...NO_PADDING, right: SPACING.sm, left: SPACING.sm };
 const SINGLE_POINT_ASPECT_RATIO = 1.8;
 /** Google's SDKs enforce a device-dependent minimum zoom, which would crop a wide set. */
 const MIN_CANVAS_ZOOM = 3;
@@ -37,7 +39,7 @@ export function SmallMap({ points, label, maxZoom }: SmallMapProps): ReactElemen
     [aspectRatio, width],
   );
   const camera = useMemo(
-    () => calculateOverviewCamera({ points, maxZoom, viewportSize, padding: PADDING }),
+    () => calculateOverviewCamera({ points, maxZoom, viewportSize, padding: NO_PADDING }),
     [maxZoom, points, viewportSize],
   );
   const isOutline = !isSinglePoint && camera.zoom < MIN_CANVAS_ZOOM;
@@ -57,7 +59,7 @@ export function SmallMap({ points, label, maxZoom }: SmallMapProps): ReactElemen
           colorScheme={colorScheme}
           initialCamera={camera}
           cameraTarget={camera}
-          padding={PADDING}
+          padding={LOGO_PADDING}
           position={null}
           pins={{ points, shape: isSinglePoint ? 'pin' : 'dot', color: colors.accent }}
           isInteractive={false}

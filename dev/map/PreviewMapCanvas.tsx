@@ -9,7 +9,6 @@ import {
   projectToWorld,
   unprojectFromWorld,
   type CameraTarget,
-  type EdgePadding,
   type MapCamera,
   type ViewportSize,
 } from '@/domain/map';
@@ -47,17 +46,10 @@ export function PreviewMapCanvas(props: MapCanvasProps): ReactElement {
   const [viewportSize, setViewportSize] = useState<ViewportSize | null>(null);
   const [camera, setCamera] = useState(props.initialCamera);
   const [appliedTarget, setAppliedTarget] = useState<CameraTarget | null>(null);
-  const [draggedPadding, setDraggedPadding] = useState<EdgePadding | null>(null);
 
   if (cameraTarget && cameraTarget !== appliedTarget) {
     setAppliedTarget(cameraTarget);
     setCamera(({ zoom }) => ({ center: cameraTarget.center, zoom: cameraTarget.zoom ?? zoom }));
-    setDraggedPadding(null);
-  } else if (draggedPadding && draggedPadding.bottom !== padding.bottom) {
-    // After a drag, the content keeps its screen position when the padding moves the center.
-    const offset = { x: 0, y: (padding.bottom - draggedPadding.bottom) / 2 };
-    setCamera((current) => panCamera(current, offset));
-    setDraggedPadding(padding);
   }
 
   const reportCamera = useEffectEvent(() => props.onCameraChange?.(camera));
@@ -68,10 +60,7 @@ export function PreviewMapCanvas(props: MapCanvasProps): ReactElement {
 
   const projection = viewportSize && createScreenProjection(camera, viewportSize, padding);
   const gestureHandlers = useMapGestures({
-    onDragStart: () => {
-      setDraggedPadding(padding);
-      props.onUserPan?.();
-    },
+    onDragStart: () => props.onUserPan?.(),
     onDrag: (offset) => setCamera((current) => panCamera(current, offset)),
     onZoom: (zoomDelta) =>
       setCamera(({ center, zoom }) => ({ center, zoom: clampZoom(zoom + zoomDelta) })),

@@ -39,6 +39,13 @@ test('Map with a live position and a pin', async ({ page }) => {
   await captureScreen(page, 'map-pin');
 });
 
+test('Map with a pin and no position', async ({ page }) => {
+  await openPreview(page, 'location=denied');
+  await pressTab(page, 'Map');
+  await dropPin(page, { x: 200, y: 250 });
+  await captureScreen(page, 'map-pin-denied');
+});
+
 test('Map without a fix', async ({ page }) => {
   await page.clock.install();
   await openPreview(page, 'location=no-fix');
