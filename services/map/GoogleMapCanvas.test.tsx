@@ -1,60 +1,23 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { createMapCanvasProps } from '@/test/mapCanvas';
+import {
+  DRAGGED_REGION,
+  emitMapEvent,
+  flushTimers,
+  FOLLOW_TARGET,
+  getMapView,
+  mockMap,
+  NATIVE_FOLLOW_TARGET,
+  REGION,
+  renderCanvas,
+  renderReadyCanvas,
+  resetMapMock,
+  TARGET,
+} from '@/test/googleMap';
 
-import { GoogleMapCanvas } from './GoogleMapCanvas';
-
-const mockMap = { animateCamera: jest.fn(), setCamera: jest.fn(), getCamera: jest.fn() };
-
-jest.mock('react-native-maps', () => {
-  const { createElement, useImperativeHandle } = jest.requireActual('react');
-  function MapView({ ref, ...props }) {
-    useImperativeHandle(ref, () => mockMap);
-    return createElement('MapView', props);
-  }
-  return { __esModule: true, default: MapView, PROVIDER_GOOGLE: 'google' };
-});
-
-const TARGET = { center: { lat: 48, lon: 2 }, zoom: 18 };
 const NATIVE_TARGET = { center: { latitude: 48, longitude: 2 }, zoom: 18 };
-const FOLLOW_TARGET = { center: { lat: 49, lon: 3 } };
-const NATIVE_FOLLOW_TARGET = { center: { latitude: 49, longitude: 3 } };
-const REGION = { latitude: 48, longitude: 2, latitudeDelta: 1, longitudeDelta: 1 };
-const DRAGGED_REGION = { ...REGION, longitude: 2.5 };
-const ZOOMED_REGION = { ...REGION, latitudeDelta: 4, longitudeDelta: 4 };
 
-const getMapView = () => screen.UNSAFE_getByType('MapView');
-const flushTimers = () => act(async () => jest.runOnlyPendingTimers());
-
-async function emitMapEvent(name, ...args) {
-  await act(async () => getMapView().props[name](...args));
-  await flushTimers();
-}
-
-function renderCanvas(overrides = {}) {
-  let props = createMapCanvasProps(overrides);
-  render(<GoogleMapCanvas {...props} />);
-  async function updateProps(changes) {
-    props = { ...props, ...changes };
-    screen.rerender(<GoogleMapCanvas {...props} />);
-    await flushTimers();
-  }
-  return { props, updateProps };
-}
-
-/** Renders a map that is ready and has been sent TARGET. */
-async function renderReadyCanvas() {
-  const canvas = renderCanvas({ cameraTarget: TARGET });
-  await emitMapEvent('onMapReady');
-  mockMap.animateCamera.mockClear();
-  return canvas;
-}
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  jest.clearAllMocks();
-  mockMap.getCamera.mockResolvedValue({ center: { latitude: 5, longitude: 190 }, zoom: 7 });
-});
+beforeEach(resetMapMock);
 
 describe('native props', () => {
   test('creates a flat, north-up Google map with a complete initial camera', () => {
@@ -174,54 +137,5 @@ describe('camera', () => {
     screen.unmount();
 
     await expect(result).resolves.toBeUndefined();
-  });
-});
-
-describe('gestures', () => {
-  test.each([
-    ['a drag', 1, true, DRAGGED_REGION],
-    ['a pinch', 0, true, ZOOMED_REGION],
-    ['an animation', 0, false, DRAGGED_REGION],
-  ])('%s calls onUserPan %d times', async (_, expectedCount, isGesture, region) => {
-    const { props } = await renderReadyCanvas();
-
-    await emitMapEvent('onRegionChangeStart', REGION, { isGesture });
-    await emitMapEvent('onRegionChange', region);
-    await emitMapEvent('onRegionChangeComplete', region);
-
-    expect(props.onUserPan).toHaveBeenCalledTimes(expectedCount);
-  });
-
-  test("follows at the user's zoom once a pinch has ended", async () => {
-    const { updateProps } = await renderReadyCanvas();
-    await emitMapEvent('onRegionChangeStart', REGION, { isGesture: true });
-    await updateProps({ cameraTarget: FOLLOW_TARGET });
-    expect(mockMap.animateCamera).not.toHaveBeenCalled();
-
-    await emitMapEvent('onRegionChangeComplete', ZOOMED_REGION);
-
-    expect(mockMap.animateCamera.mock.calls).toEqual([[NATIVE_FOLLOW_TARGET]]);
-  });
-
-  test('does not move after a drag, even when onMapReady repeats', async () => {
-    const { updateProps } = await renderReadyCanvas();
-    await emitMapEvent('onRegionChangeStart', REGION, { isGesture: true });
-    await updateProps({ cameraTarget: FOLLOW_TARGET });
-    await emitMapEvent('onRegionChangeComplete', DRAGGED_REGION);
-
-    await emitMapEvent('onMapReady');
-
-    expect(mockMap.animateCamera).not.toHaveBeenCalled();
-    expect(mockMap.setCamera).not.toHaveBeenCalled();
-  });
-
-  test('reports a long press with a normalized longitude', async () => {
-    const { props } = await renderReadyCanvas();
-
-    await emitMapEvent('onLongPress', {
-      nativeEvent: { coordinate: { latitude: -17, longitude: 181 } },
-    });
-
-    expect(props.onLongPress).toHaveBeenCalledWith({ lat: -17, lon: -179 });
   });
 });

@@ -55,6 +55,9 @@ export function GoogleMapCanvas(props: MapCanvasProps): ReactElement {
       accessibilityLabel={accessibilityLabel}
       accessibilityActions={props.accessibilityActions}
       onAccessibilityAction={props.onAccessibilityAction}
+      onTouchStart={cameraControl.handleTouchStart}
+      onTouchEnd={cameraControl.handleTouchEnd}
+      onTouchCancel={cameraControl.handleTouchEnd}
       style={[styles.fill, !isInteractive && styles.nonInteractive]}
     >
       <MapView

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { Details, Region, default as MapView } from 'react-native-maps';
 
 import type { ColorScheme } from '@/constants/theme';
@@ -31,20 +31,25 @@ interface Gesture {
 }
 
 interface CameraControl {
+  handleTouchStart: () => void;
+  handleTouchEnd: () => void;
   handleMoveStart: (region: Region, details: Details) => void;
   handleMove: (region: Region) => void;
   handleMoveEnd: (region: Region) => void;
 }
 
-/** Moves the native camera to each `cameraTarget` once the map is ready, and reports drags. */
+/** Moves the native camera to each `cameraTarget` while the map is ready and not touched. Reports drags. */
 export function useCameraControl(
   mapRef: RefObject<MapView | null>,
   { initialCamera, readyCount }: NativeViewState,
   { cameraTarget, padding, shouldAnimate, onUserPan }: MapCanvasProps,
 ): CameraControl {
-  // Kept until the next gesture, so that a later command completes an interrupted animation.
+  // Kept until the next touch, so that a later command completes an interrupted animation.
   const requestRef = useRef<CameraRequest | null>(null);
   const gestureRef = useRef<Gesture | null>(null);
+  const [isTouched, setIsTouched] = useState(false);
+  // A native view that is replaced during a touch never reports the end of that touch.
+  if (isTouched && readyCount === 0) setIsTouched(false);
 
   function applyRequest(): void {
     if (!requestRef.current) return;
@@ -63,26 +68,48 @@ export function useCameraControl(
     requestRef.current ??= { ...initialCamera, isInitial: true };
   }, [initialCamera]);
 
+  const queueRequest = useEffectEvent(({ center, zoom }: CameraTarget) => {
+    const isZoomUserControlled = isTouched && gestureRef.current !== null;
+    const requestZoom = isZoomUserControlled ? undefined : (zoom ?? requestRef.current?.zoom);
+    requestRef.current = { center, zoom: requestZoom, isInitial: false };
+  });
   useEffect(() => {
-    if (!cameraTarget) return;
-    const zoom = cameraTarget.zoom ?? requestRef.current?.zoom;
-    requestRef.current = { center: cameraTarget.center, zoom, isInitial: false };
+    if (cameraTarget) queueRequest(cameraTarget);
   }, [cameraTarget]);
 
   const handleDelayElapsed = useEffectEvent(applyRequest);
   useEffect(() => {
-    if (readyCount === 0) return;
+    if (readyCount === 0 || isTouched) return;
     const timeoutId = setTimeout(() => handleDelayElapsed(), CAMERA_COMMAND_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [readyCount, cameraTarget, padding.top, padding.right, padding.bottom, padding.left]);
+  }, [
+    readyCount,
+    isTouched,
+    cameraTarget,
+    padding.top,
+    padding.right,
+    padding.bottom,
+    padding.left,
+  ]);
+
+  function handleTouchStart(): void {
+    if (readyCount === 0) return;
+    requestRef.current = null;
+    setIsTouched(true);
+  }
+
+  function handleTouchEnd(): void {
+    setIsTouched(false);
+  }
 
   function handleMoveStart(region: Region, { isGesture }: Details): void {
-    if (!isGesture) {
+    if (isGesture) {
+      gestureRef.current = { startRegion: region, hasPanned: false };
+      requestRef.current = null;
+    } else if (!isTouched) {
+      // A command interrupts a fling, but not a gesture whose touch continues.
       gestureRef.current = null;
-      return;
     }
-    gestureRef.current = { startRegion: region, hasPanned: false };
-    requestRef.current = null;
   }
 
   function handleMove(region: Region): void {
@@ -100,5 +127,5 @@ export function useCameraControl(
     applyRequest();
   }
 
-  return { handleMoveStart, handleMove, handleMoveEnd };
+  return { handleTouchStart, handleTouchEnd, handleMoveStart, handleMove, handleMoveEnd };
 }
