@@ -18,7 +18,10 @@ async function renderShowOnMap() {
   await renderMap('precise', { MapCanvas: HookConsumer });
   await pressTab('Convert');
   const [showOnMap, navigation] = reportHooks.mock.lastCall;
-  return { navigation, showPoint: () => act(async () => showOnMap(POINT, 'Lisbon')) };
+  return {
+    navigation,
+    showPoint: () => act(async () => showOnMap({ point: POINT, label: 'Lisbon' })),
+  };
 }
 
 test('shows the same point again after its pin was closed, but not on a tab press', async () => {

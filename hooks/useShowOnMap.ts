@@ -1,16 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 
-import type { GeoPoint } from '@/domain/geo';
+import type { MapPin } from '@/domain/map';
 
-/** Returns a function that opens Map with a pin on `point`, closing any screen above the tabs. */
-export function useShowOnMap(): (point: GeoPoint, label?: string) => void {
+/** Returns a function that opens Map with `pin`, closing any screen above the tabs. */
+export function useShowOnMap(): (pin: MapPin) => void {
   const navigation = useNavigation();
-  return useCallback(
-    ({ lat, lon }, label) => {
-      const params = { point: { lat, lon }, label };
-      navigation.navigate('Tabs', { screen: 'Map', params }, { pop: true });
-    },
-    [navigation],
-  );
+  return (pin) => navigation.navigate('Tabs', { screen: 'Map', params: pin }, { pop: true });
 }

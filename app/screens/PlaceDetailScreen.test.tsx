@@ -82,3 +82,25 @@ test('"Show on map" opens a named pin without an address lookup', async () => {
   expect(screen.getByRole('heading', { name: 'Uluru' })).toBeOnTheScreen();
   expect(placeProvider.reverse).not.toHaveBeenCalled();
 });
+
+test('the pin of a favorite shows its stored address and the data credit offline', async () => {
+  const { networkMonitor } = await renderPlaces('ok', { storage: createMemoryStorage(STORAGE_V1) });
+  networkMonitor.setOffline(true);
+  await pressButton(/^Sydney Opera House/);
+
+  await pressButton('Show on map');
+
+  expect(queryButton(/Australia/)).toBeOnTheScreen();
+  expect(screen.getByText('© OpenStreetMap contributors')).toBeOnTheScreen();
+  expect(queryButton('Look up address')).toBeNull();
+});
+
+test('the pin of pasted coordinates offers a lookup and has no data credit', async () => {
+  await renderPlaces();
+  await openSearchResult('48.858400, 2.294500');
+
+  await pressButton('Show on map');
+
+  expect(queryButton('Look up address')).toBeOnTheScreen();
+  expect(screen.queryByText(/OpenStreetMap/)).toBeNull();
+});

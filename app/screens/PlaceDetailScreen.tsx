@@ -14,6 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SPACING } from '@/constants/theme';
+import { isProviderPlace } from '@/domain/places';
 import { useOpenGeoTool } from '@/hooks/useOpenGeoTool';
 import { TOOL_POINT_IDS, type ToolPointId } from '@/stores/pointsSlice';
 
@@ -40,7 +41,7 @@ export function PlaceDetailScreen({
           <PlaceSummary place={place} />
           <CoordinateFormatList point={point} />
           <View style={styles.actions}>
-            <ShowOnMapButton point={point} pinLabel={name} />
+            <ShowOnMapButton point={point} place={isProviderPlace(place) ? place : undefined} />
             <ButtonRow>
               {TOOL_POINT_IDS.map((pointId) => (
                 <Button

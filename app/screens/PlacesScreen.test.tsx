@@ -149,3 +149,12 @@ test('invalid coordinates show the cause and are not sent', async () => {
   expect(screen.getByText(/latitude must be from -90 to 90/)).toBeOnTheScreen();
   expect(placeProvider.search).not.toHaveBeenCalled();
 });
+
+test('each reading of ambiguous coordinates shows its hemispheres', async () => {
+  await renderPlaces();
+
+  await searchPlaces('[-9.5, 38.5]');
+
+  expect(screen.getByText('9°30′00.00″S 38°30′00.00″E')).toBeOnTheScreen();
+  expect(screen.getByText('38°30′00.00″N 9°30′00.00″W')).toBeOnTheScreen();
+});

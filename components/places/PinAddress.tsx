@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/context/ThemeContext';
@@ -18,8 +18,16 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-/** A dropped pin is looked up at once. A pin from another screen has a label, and waits for a press. */
-export function PinAddress({ pin }: { pin: MapPin }): ReactElement | null {
+/** Above this scale, a word of a failure title no longer fits beside Retry. */
+const MAX_INLINE_RETRY_FONT_SCALE = 1.5;
+
+export function PinAddress({ pin }: { pin: MapPin }): ReactElement {
+  if (!pin.place) return <AddressLookup pin={pin} />;
+  return <AddressRow place={pin.place} lines={getAddressLines(pin.place)} />;
+}
+
+/** A dropped pin is sent at once. A labelled pin can be the user's position, so it needs a press. */
+function AddressLookup({ pin }: { pin: MapPin }): ReactElement | null {
   const [requestedPin, setRequestedPin] = useState<MapPin | null>(null);
   const isRequested = pin.label === undefined || pin === requestedPin;
   const state = useAddressLookup(isRequested ? pin.point : null);
@@ -41,7 +49,7 @@ export function PinAddress({ pin }: { pin: MapPin }): ReactElement | null {
     case 'error':
       return <FailureRow failure={state} />;
     case 'ok':
-      return <AddressRow place={state.places[0]} point={pin.point} />;
+      return <NearestAddressRow place={state.places[0]} point={pin.point} />;
   }
 }
 
@@ -61,11 +69,12 @@ function LoadingRow(): ReactElement {
 function FailureRow({ failure }: { failure: PlaceFailure }): ReactElement {
   const styles = useStyles();
   const { icon, title } = ADDRESS_FAILURE_TEXTS[failure.reason];
+  const isRetryBelow = useWindowDimensions().fontScale > MAX_INLINE_RETRY_FONT_SCALE;
   useAnnouncement(title);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isRetryBelow && styles.wrappedRow]}>
       <Icon name={icon} color="textSecondary" />
-      <AppText style={styles.texts}>{title}</AppText>
+      <AppText style={[styles.texts, isRetryBelow && styles.fullWidthTitle]}>{title}</AppText>
       {failure.retryRequest && (
         <Button label="Retry" variant="link" onPress={failure.retryRequest} />
       )}
@@ -73,29 +82,54 @@ function FailureRow({ failure }: { failure: PlaceFailure }): ReactElement {
   );
 }
 
-function AddressRow({ place, point }: { place: Place; point: GeoPoint }): ReactElement {
-  const styles = useStyles();
-  const openPlace = useOpenPlace();
-  const [firstAddressLine] = getAddressLines(place);
+function NearestAddressRow({ place, point }: { place: Place; point: GeoPoint }): ReactElement {
   useAnnouncement(`Nearest address: ${place.name}`);
   return (
+    <AddressRow
+      place={place}
+      lines={[place.name, ...getAddressLines(place)]}
+      caption={`${formatShortDistance(calculateDistanceM(point, place))} from the pin`}
+    />
+  );
+}
+
+interface AddressRowProps {
+  place: Place;
+  /** Only the first two are shown. */
+  lines: string[];
+  caption?: string;
+}
+
+function AddressRow({ place, lines, caption }: AddressRowProps): ReactElement {
+  const styles = useStyles();
+  const openPlace = useOpenPlace();
+  const [title = 'Place details', subtitle] = lines;
+  return (
     <View>
-      <Touchable onPress={() => openPlace(place)} style={styles.row}>
+      <Touchable
+        accessibilityHint="Opens the place"
+        onPress={() => openPlace(place)}
+        style={styles.row}
+      >
         <Icon name="location" color="accent" />
         <View style={styles.texts}>
-          <AppText variant="label">{place.name}</AppText>
-          {firstAddressLine !== undefined && (
-            <AppText variant="caption" color="textSecondary">
-              {firstAddressLine}
+          <AppText variant="label" style={styles.line}>
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText variant="caption" color="textSecondary" style={styles.line}>
+              {subtitle}
             </AppText>
           )}
         </View>
         <Icon name="chevron-forward" size={16} color="textSecondary" />
       </Touchable>
       <View style={styles.captions}>
-        <AppText variant="tabLabel" color="textSecondary">
-          {formatShortDistance(calculateDistanceM(point, place))} from the pin
-        </AppText>
+        {caption !== undefined && (
+          <AppText variant="tabLabel" color="textSecondary" style={styles.distance}>
+            {caption}
+          </AppText>
+        )}
         <AppText variant="tabLabel" color="textSecondary">
           {ATTRIBUTION_TEXT}
         </AppText>
@@ -115,10 +149,15 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   texts: { flex: 1, paddingVertical: 6 },
+  wrappedRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  fullWidthTitle: { flexBasis: '80%' },
+  // Keeps right-to-left text next to the icon.
+  line: { textAlign: 'left' },
+  distance: { flexGrow: 1 },
   captions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.xs,

@@ -13,6 +13,7 @@ test.each([
   ['48°51′30.24″N 2°17′40.20″E', 'coordinates'],
   ['31 N 448252.00 5411954.91', 'coordinates'],
   ['48.8584,', 'invalid-coordinates'],
+  ['38.7223, -', 'invalid-coordinates'],
   ['91.5, 2.5', 'invalid-coordinates'],
   ['https://maps.example.com/abc', 'invalid-coordinates'],
 ])('classifies %j as %s', (text, expectedKind) => {

@@ -6,6 +6,8 @@ const MAX_QUERY_LENGTH = 200;
 
 /** A decimal fraction, degrees or a link. Bare digits are not enough: "114 55" is a postcode. */
 const COORDINATE_SYNTAX_PATTERN = /\d\.\d|\d°|:\/\//;
+/** Also matches coordinates that are partly typed, such as "38.72, -". */
+const NUMERIC_TEXT_PATTERN = /^[\d\s.,;+−-]+$/;
 
 export type SearchInput =
   | { kind: 'empty' }
@@ -17,7 +19,8 @@ export type SearchInput =
 function parseCoordinatesInput(text: string): SearchInput | null {
   const result = parseCoordinates(text);
   if (result.status === 'invalid') {
-    const isCoordinates = result.reason !== 'unrecognized' && COORDINATE_SYNTAX_PATTERN.test(text);
+    const isAddress = result.reason === 'unrecognized' && !NUMERIC_TEXT_PATTERN.test(text);
+    const isCoordinates = !isAddress && COORDINATE_SYNTAX_PATTERN.test(text);
     return isCoordinates ? { kind: 'invalid-coordinates', reason: result.reason } : null;
   }
   const points = result.status === 'ok' ? [result.point] : result.candidates;
