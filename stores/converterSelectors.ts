@@ -52,7 +52,7 @@ export const selectConversionRequest = createSelector(
   }),
 );
 
-export const selectConversionResult = createSelector([selectConversionRequest], convertInput);
+const selectConversionResult = createSelector([selectConversionRequest], convertInput);
 
 /** Null while the input is empty or invalid. */
 export function selectTargetValue(state: RootState): ConvertedValue | null {

@@ -4,7 +4,7 @@ import { splitMixedNumber } from './rational';
 import { normalizeNumericText } from '../text/normalizeNumericText';
 
 export const KITCHEN_FRACTIONS = ['¼', '⅓', '½', '⅔', '¾'] as const;
-export type KitchenFraction = (typeof KITCHEN_FRACTIONS)[number];
+type KitchenFraction = (typeof KITCHEN_FRACTIONS)[number];
 
 /** An unfinished fraction, an unfinished exponent, or a decimal mark on its own. */
 const UNFINISHED_SUFFIX_PATTERN = /(?:[ -]?\d+\/\d*|e[+-]?|^[.,])$/i;

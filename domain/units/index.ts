@@ -2,13 +2,7 @@ export { CATEGORIES, findUnit, getCategory, getCategoryUnits, getUnit, UNITS } f
 export { type CategoryPair, getDefaultPair, isCategoryPair } from './categoryPair';
 export { convertInput } from './convert';
 export { describeRate, describeUnitSize, formatAbsoluteZero } from './describe';
-export {
-  findSelectedFraction,
-  KITCHEN_FRACTIONS,
-  type KitchenFraction,
-  replaceFraction,
-  toggleSign,
-} from './editInput';
+export { findSelectedFraction, KITCHEN_FRACTIONS, replaceFraction, toggleSign } from './editInput';
 export { groupDigits } from './formatNumber';
 export { formatMixedUnits } from './mixedUnits';
 export { normalizeNumberText } from './normalizeNumberText';
@@ -20,10 +14,8 @@ export type {
   Category,
   CategoryId,
   ConversionRequest,
-  ConversionResult,
   ConvertedValue,
   InvalidInputReason,
   TempMode,
   Unit,
-  UnitSource,
 } from './types';

@@ -34,6 +34,8 @@ interface MixedUnitRule {
 
 /** Exclusive limit, in the target unit. Above it a remainder is of no practical use. */
 const MAX_AMOUNT = createRational(10_000n);
+/** Without this limit, 15 mL would read as ⅛ US cup, which is twice as much. */
+const MAX_RELATIVE_ERROR = createRational(1n, 5n);
 /** The sizes in a set of measuring cups and spoons. */
 const KITCHEN_STEPS = ['0', '⅛', ...KITCHEN_FRACTIONS, '1'].map(resolveFactor);
 const KITCHEN_UNIT_ID_PATTERN = /^cooking\..*(?:cup|spoon)$/;
@@ -70,12 +72,12 @@ function findRule(unit: Unit): MixedUnitRule | undefined {
   return KITCHEN_UNIT_ID_PATTERN.test(unit.id) ? KITCHEN_RULE : RULES_BY_UNIT_ID[unit.id];
 }
 
-/** Returns the non-zero terms of `amount`, such as ["5 ft", "6 in"]. */
+/** Returns the non-zero terms of a positive `amount`, such as ["5 ft", "6 in"]. */
 function formatTerms(
   amount: Rational,
   unit: Unit,
   { notation, minorUnitId }: MixedUnitRule,
-): { terms: string[]; isExact: boolean } {
+): { terms: string[]; relativeError: Rational } {
   const minorUnit = minorUnitId ? getUnit(minorUnitId) : unit;
   const minorUnitsPerUnit = divideRationals(unit.toBaseFactor, minorUnit.toBaseFactor);
   const total = multiplyRationals(amount, minorUnitsPerUnit);
@@ -91,12 +93,13 @@ function formatTerms(
   if (!isEqual(remainder, ZERO)) {
     terms.push(`${notation.formatAmount(remainder)} ${minorUnit.symbol}`);
   }
-  return { terms, isExact: isEqual(roundedTotal, total) };
+  const roundingError = getAbsoluteValue(subtractRationals(roundedTotal, total));
+  return { terms, relativeError: divideRationals(roundingError, total) };
 }
 
 /**
  * Returns the result as people say it, such as "≈ 5 ft 10 7/8 in". Returns null when the target
- * unit has no mixed form, or the result is a whole number, is too large or would round to zero.
+ * unit has no mixed form, or the result is a whole number, is too large or rounds too coarsely.
  */
 export function formatMixedUnits(request: ConversionRequest): string | null {
   const pair = resolvePair(request);
@@ -114,6 +117,9 @@ export function formatMixedUnits(request: ConversionRequest): string | null {
   if (isDisplayedAsInteger || !isLessThan(amount, MAX_AMOUNT)) {
     return null;
   }
-  const { terms, isExact } = formatTerms(amount, pair.toUnit, rule);
-  return terms.length === 0 ? null : `${isExact ? '' : '≈ '}${formatSign(value)}${terms.join(' ')}`;
+  const { terms, relativeError } = formatTerms(amount, pair.toUnit, rule);
+  if (isLessThan(MAX_RELATIVE_ERROR, relativeError)) {
+    return null;
+  }
+  return `${isEqual(relativeError, ZERO) ? '' : '≈ '}${formatSign(value)}${terms.join(' ')}`;
 }

@@ -31,8 +31,14 @@ export const COOKING_TABLE = defineTable(CATEGORY, [
     system: 'US',
     sourceId: 'nist-sp-811',
     rows: [
-      ['us-teaspoon', 'US teaspoon', 'US tsp', divideFactors(US_CUP_IN_MILLILITRES, '48')],
-      ['us-tablespoon', 'US tablespoon', 'US tbsp', divideFactors(US_CUP_IN_MILLILITRES, '16')],
+      ['us-teaspoon', 'US teaspoon', 'US tsp', divideFactors(US_CUP_IN_MILLILITRES, '48'), ['t']],
+      [
+        'us-tablespoon',
+        'US tablespoon',
+        'US tbsp',
+        divideFactors(US_CUP_IN_MILLILITRES, '16'),
+        ['T', 'tblsp'],
+      ],
       [
         'us-fluid-ounce',
         'US fluid ounce',
@@ -40,7 +46,7 @@ export const COOKING_TABLE = defineTable(CATEGORY, [
         divideFactors(US_CUP_IN_MILLILITRES, '8'),
         ['fl oz'],
       ],
-      ['us-cup', 'US cup', 'US cup', US_CUP_IN_MILLILITRES, ['US customary cup']],
+      ['us-cup', 'US cup', 'US cup', US_CUP_IN_MILLILITRES, ['c', 'US customary cup']],
       ['us-pint', 'US pint', 'US pt', multiplyFactors('2', US_CUP_IN_MILLILITRES)],
       ['us-quart', 'US quart', 'US qt', multiplyFactors('4', US_CUP_IN_MILLILITRES)],
     ],

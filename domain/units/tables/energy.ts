@@ -28,7 +28,7 @@ export const ENERGY_TABLE = defineTable(CATEGORY, [
     system: 'SI',
     sourceId: 'si-brochure',
     rows: [
-      ['joule', 'Joule', 'J', '1', ['watt-second', 'newton-metre']],
+      ['joule', 'Joule', 'J', '1', ['watt-second', 'W·s', 'newton-metre', 'N·m']],
       ['kilojoule', 'Kilojoule', 'kJ', '1000'],
       ['megajoule', 'Megajoule', 'MJ', '1e6'],
       ['gigajoule', 'Gigajoule', 'GJ', '1e9'],

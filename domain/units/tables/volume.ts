@@ -41,7 +41,7 @@ export const VOLUME_TABLE = defineTable(CATEGORY, [
     sourceId: 'nist-sp-811',
     rows: [
       ['cubic-inch', 'Cubic inch', 'in³', CUBIC_INCH_IN_LITRES, ['cu in']],
-      ['cubic-foot', 'Cubic foot', 'ft³', CUBIC_FOOT_IN_LITRES, ['cu ft']],
+      ['cubic-foot', 'Cubic foot', 'ft³', CUBIC_FOOT_IN_LITRES, ['cu ft', 'cf']],
       ['cubic-yard', 'Cubic yard', 'yd³', multiplyFactors('27', CUBIC_FOOT_IN_LITRES), ['cu yd']],
       [
         'us-fluid-ounce',

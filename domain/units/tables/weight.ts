@@ -25,7 +25,7 @@ export const WEIGHT_TABLE = defineTable(CATEGORY, [
       ['milligram', 'Milligram', 'mg', '1e-6'],
       ['gram', 'Gram', 'g', '0.001', ['gramme', 'gm']],
       ['kilogram', 'Kilogram', 'kg', '1', ['kilo', 'kilogramme']],
-      ['tonne', 'Tonne', 't', '1000', ['metric ton']],
+      ['tonne', 'Tonne', 't', '1000', ['metric ton', 'MT']],
     ],
   },
   {
