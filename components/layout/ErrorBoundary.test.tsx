@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { ThrowingMapCanvas } from '@/dev/preview/ThrowingMapCanvas';
 import { enterValue, getValueField } from '@/test/converter';
 import { pressButton, pressTab } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
-
-function ThrowingMapCanvas() {
-  throw new Error('Render failure');
-}
 
 beforeEach(async () => {
   jest.spyOn(console, 'error').mockImplementation();

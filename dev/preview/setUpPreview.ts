@@ -6,6 +6,7 @@ import { BlankMapCanvas } from '@/services/map/BlankMapCanvas';
 import { emulateBackButton } from './emulateBackButton';
 import { emulatePhone } from './emulatePhone';
 import { readScenario } from './readScenario';
+import { ThrowingMapCanvas } from './ThrowingMapCanvas';
 import { createFakeLocationService } from '../location/fakeLocationService';
 import { LOCATION_SCENARIOS } from '../location/locationScenarios';
 import { PreviewMapCanvas } from '../map/PreviewMapCanvas';
@@ -13,6 +14,8 @@ import { browserNetworkMonitor } from '../network/browserNetworkMonitor';
 import { createScenarioProvider, PLACE_SCENARIOS } from '../places/placeScenarios';
 import { applyStorageScenario, STORAGE_SCENARIOS } from '../storage/storageScenarios';
 import { previewSystemService } from '../system/previewSystemService';
+
+const MAP_CANVASES = { ok: PreviewMapCanvas, blank: BlankMapCanvas, error: ThrowingMapCanvas };
 
 /** Prepares the browser page and creates the services that its query string selects. */
 export function setUpPreview(): AppServices {
@@ -24,6 +27,6 @@ export function setUpPreview(): AppServices {
     networkMonitor: browserNetworkMonitor,
     systemService: previewSystemService,
     storage: applyStorageScenario(AsyncStorage, readScenario('storage', STORAGE_SCENARIOS)),
-    MapCanvas: readScenario('map', ['ok', 'blank']) === 'ok' ? PreviewMapCanvas : BlankMapCanvas,
+    MapCanvas: MAP_CANVASES[readScenario('map', ['ok', 'blank', 'error'])],
   };
 }

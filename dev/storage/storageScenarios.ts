@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import { createMemoryStorage } from './memoryStorage';
 
-export const STORAGE_SCENARIOS = ['ok', 'unreadable', 'write-error'] as const;
+export const STORAGE_SCENARIOS = ['ok', 'unreadable', 'newer-version', 'write-error'] as const;
 
 export function applyStorageScenario(
   storage: KeyValueStorage,
@@ -13,6 +13,8 @@ export function applyStorageScenario(
       return storage;
     case 'unreadable':
       return createMemoryStorage({ 'arcmile:favoriteUnits': '{"records":"[{\\"unitId' });
+    case 'newer-version':
+      return createMemoryStorage({ 'arcmile:favoriteUnits': '{"_persist":"{\\"version\\":99}"}' });
     case 'write-error':
       return {
         ...storage,
