@@ -40,7 +40,7 @@ export const ABOUT_SECTIONS: readonly AboutSection[] = [
         icon: 'search-outline',
         title: 'Searches and address lookups',
         subtitle:
-          'What you search for goes to the place search service, without your position. So does a point when you drop a pin or look up its address.',
+          'The place search service gets the text you search for, and the coordinates of any pin you drop or point you look up. A search never includes your position.',
       },
       {
         icon: 'map-outline',
