@@ -11,6 +11,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { KeyboardHeightProvider } from '@/context/KeyboardHeightContext';
 import { ReducedMotionProvider } from '@/context/ReducedMotionContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import { ThemeProvider } from '@/context/ThemeContext';
@@ -60,10 +61,12 @@ function AppContent({ children }: PropsWithChildren): ReactElement {
   }, []);
 
   return (
-    <ToastProvider>
-      <StatusBar style="auto" />
-      <ErrorBoundary>{children}</ErrorBoundary>
-      <ToastHost />
-    </ToastProvider>
+    <KeyboardHeightProvider>
+      <ToastProvider>
+        <StatusBar style="auto" />
+        <ErrorBoundary>{children}</ErrorBoundary>
+        <ToastHost />
+      </ToastProvider>
+    </KeyboardHeightProvider>
   );
 }

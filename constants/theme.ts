@@ -66,9 +66,10 @@ export const FONT_FAMILIES = {
 } as const;
 
 export const TEXT_VARIANTS = {
-  result: { fontFamily: FONT_FAMILIES.bold, fontSize: 40, lineHeight: 48, letterSpacing: -1 },
+  result: { fontFamily: FONT_FAMILIES.bold, fontSize: 40, letterSpacing: -1 },
   input: { fontFamily: FONT_FAMILIES.semibold, fontSize: 32 },
   suffix: { fontFamily: FONT_FAMILIES.medium, fontSize: 20, letterSpacing: 0 },
+  fraction: { fontFamily: FONT_FAMILIES.semibold, fontSize: 22 },
   title: { fontFamily: FONT_FAMILIES.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
   section: { fontFamily: FONT_FAMILIES.bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   value: { fontFamily: FONT_FAMILIES.semibold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },

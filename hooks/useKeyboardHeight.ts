@@ -1,21 +1,8 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { useContext } from 'react';
 
-// Android emits only the "did" events.
-const SHOW_EVENT = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-const HIDE_EVENT = Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
+import { KeyboardHeightContext } from '@/context/KeyboardHeightContext';
 
 /** The height of the on-screen keyboard, or 0 while it is closed. */
 export function useKeyboardHeight(): number {
-  const [keyboardHeight, setKeyboardHeight] = useState(0);
-
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener(SHOW_EVENT, (event) => setKeyboardHeight(event.endCoordinates.height)),
-      Keyboard.addListener(HIDE_EVENT, () => setKeyboardHeight(0)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-
-  return keyboardHeight;
+  return useContext(KeyboardHeightContext);
 }

@@ -41,12 +41,12 @@ export function StoreProvider({ children }: PropsWithChildren): ReactElement | n
   }, [loadedStore]);
 
   if (loadedStore === null) return null;
-  const { store, unsavedActions, flushWrites } = loadedStore;
+  const { store, transferActions, flushWrites } = loadedStore;
 
   // Resuming the paused persistor would write without reading again, so this needs a new store.
   async function reloadStore(): Promise<boolean> {
     const reloaded = await loadAppStore(storage);
-    unsavedActions.forEach((action) => reloaded.store.dispatch(action));
+    transferActions(reloaded.store);
     setLoadedStore(reloaded);
     return selectUnreadableKeys(reloaded.store.getState()).length === 0;
   }

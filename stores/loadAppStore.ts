@@ -21,8 +21,11 @@ import {
 
 export interface LoadedStore {
   store: Store<RootState>;
-  /** The user's actions since saving was paused, for replay on the next store. */
-  unsavedActions: readonly Action[];
+  /**
+   * Replays on `nextStore` the user's actions since saving was paused, and forwards later ones,
+   * such as the Undo of a toast that is still on screen.
+   */
+  transferActions: (nextStore: Store<RootState>) => void;
   /** Writes pending and previously failed changes. Resolves to true if every write succeeded. */
   flushWrites: () => Promise<boolean>;
 }
@@ -40,6 +43,7 @@ function isUserAction(action: unknown): action is Action {
 export function loadAppStore(storage: KeyValueStorage): Promise<LoadedStore> {
   return new Promise((resolve) => {
     const unsavedActions: Action[] = [];
+    let handleUnsavedAction = (action: Action): unknown => unsavedActions.push(action);
     const retryableStorage = createRetryableStorage(storage, (hasFailedWrites) => {
       store.dispatch(setHasFailedWrites(hasFailedWrites));
     });
@@ -56,7 +60,7 @@ export function loadAppStore(storage: KeyValueStorage): Promise<LoadedStore> {
 
     const recordWhilePaused: Middleware = () => (next) => (action) => {
       const isPaused = selectUnreadableKeys(store.getState()).length > 0;
-      if (isPaused && isUserAction(action)) unsavedActions.push(action);
+      if (isPaused && isUserAction(action)) handleUnsavedAction(action);
       return next(action);
     };
 
@@ -70,13 +74,18 @@ export function loadAppStore(storage: KeyValueStorage): Promise<LoadedStore> {
         ),
     });
 
+    function transferActions(nextStore: Store<RootState>): void {
+      handleUnsavedAction = (action) => nextStore.dispatch(action);
+      unsavedActions.forEach(handleUnsavedAction);
+    }
+
     async function flushWrites(): Promise<boolean> {
       await persistor.flush();
       return retryableStorage.retryFailedWrites();
     }
 
     const persistor = persistStore(store, null, () =>
-      resolve({ store, unsavedActions, flushWrites }),
+      resolve({ store, transferActions, flushWrites }),
     );
   });
 }

@@ -14,8 +14,8 @@ export function resetDevice() {
   });
 }
 
-export function setWindowSize(size: { width: number; height: number }) {
-  const dimensions = { ...size, scale: 3, fontScale: 1 };
+export function setWindowSize(size: { width: number; height: number; fontScale?: number }) {
+  const dimensions = { scale: 3, fontScale: 1, ...size };
   Dimensions.set({ window: dimensions, screen: dimensions });
 }
 

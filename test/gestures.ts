@@ -28,8 +28,8 @@ function findPanHandlers(element) {
     : findPanHandlers(element.parent);
 }
 
-/** Drags one finger over the nearest PanResponder at or above `element`, then lifts it. */
-export async function dragElement(element, { dx, dy = 0, durationMs = 500 }) {
+/** Drags one finger over the nearest PanResponder at or above `element`. */
+export async function dragElement(element, { dx, dy = 0, durationMs = 500, isReleased = true }) {
   const handlers = findPanHandlers(element);
   const getSample = (stepIndex) => ({
     x: (dx * stepIndex) / STEP_COUNT,
@@ -46,6 +46,6 @@ export async function dragElement(element, { dx, dy = 0, durationMs = 500 }) {
     if (grantIndex === -1) return;
     handlers.onResponderGrant(events[grantIndex]);
     events.slice(grantIndex + 1).forEach((event) => handlers.onResponderMove(event));
-    handlers.onResponderRelease(events.at(-1));
+    if (isReleased) handlers.onResponderRelease(events.at(-1));
   });
 }

@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { advanceTimersBy, renderApp } from './renderApp';
 
@@ -15,9 +15,21 @@ export const pressTab = (name: string) => pressByRole('tab', name);
 /** Presses a chip, a segment or a picker row. */
 export const pressOption = (name: string | RegExp) => pressByRole('radio', name);
 
+/** Delivers both presses before React renders, as a busy JavaScript thread does. */
+export async function pressTwice(element: Parameters<typeof fireEvent.press>[0]) {
+  await act(async () => {
+    fireEvent.press(element);
+    fireEvent.press(element);
+  });
+  await advanceTimersBy(0);
+}
+
 export function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
+
+export const performAccessibilityAction = (text: string, actionName: string) =>
+  fireEventAsync(screen.getByText(text), 'accessibilityAction', { nativeEvent: { actionName } });
 
 export const waitForWrites = () => advanceTimersBy(WRITE_DELAY_MS);
 

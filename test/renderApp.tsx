@@ -16,7 +16,7 @@ interface RenderAppOptions extends Partial<AppServices> {
   wrapper?: React.ComponentType<React.PropsWithChildren>;
 }
 
-export function createSystemServiceMock() {
+function createSystemServiceMock() {
   return {
     writeClipboardText: jest.fn().mockResolvedValue(true),
     readClipboardText: jest.fn().mockResolvedValue(''),

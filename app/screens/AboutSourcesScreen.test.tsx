@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/interactions';
+import { pressButton, pressTwice } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 test.each([
@@ -27,4 +27,13 @@ test.each([
   await fireEventAsync.press(screen.getByRole('link', { name }));
 
   expect(systemService.openWebPage).toHaveBeenCalledWith(expectedUrl);
+});
+
+test('a double tap on Back goes back once', async () => {
+  await renderApp({ initialTab: 'Saved' });
+  await pressButton('About Sources');
+
+  await pressTwice(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.getByRole('tab', { name: 'Saved' })).toBeSelected();
 });

@@ -36,6 +36,21 @@ test('the selected chip scrolls to the center of the row', async () => {
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ x: 855, animated: true });
 });
 
+test.each([
+  [1, /Exact.*3\.785411784 L.*1 US gal =/],
+  [2, /3\.785411784 L.*Exact.*1 US gal =/],
+])(
+  'at font scale %d the tag and the result are in the order %s',
+  async (fontScale, expectedOrder) => {
+    setWindowSize({ width: 360, height: 640, fontScale });
+    await renderApp();
+
+    enterValue('1');
+
+    expect(screen.root).toHaveTextContent(expectedOrder);
+  },
+);
+
 describe('with the keyboard open', () => {
   test('the tab bar hides', async () => {
     await renderApp();

@@ -1,7 +1,12 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createMemoryStorage } from '@/dev/storage/memoryStorage';
-import { enterText, pressButton } from '@/test/interactions';
+import {
+  enterText,
+  performAccessibilityAction,
+  pressButton,
+  pressTwice,
+} from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 import { STORAGE_V1 } from '@/test/storedData';
 
@@ -10,9 +15,7 @@ beforeEach(async () => {
 });
 
 test('the accessibility action opens the dialog with the current label', async () => {
-  await fireEventAsync(screen.getByText('Oven'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'rename' },
-  });
+  await performAccessibilityAction('Oven', 'rename');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Oven');
 });
@@ -34,6 +37,12 @@ describe('after a long press', () => {
     await pressButton('Cancel');
 
     expect(screen.getByText('Oven')).toBeVisible();
+  });
+
+  test.each(['Rename', 'Cancel'])('a double tap on %s closes only the dialog', async (name) => {
+    await pressTwice(screen.getByRole('button', { name }));
+
+    expect(screen.getByRole('tab', { name: 'Saved' })).toBeSelected();
   });
 
   test('the counter ignores outer spaces and counts an emoji once', () => {

@@ -10,16 +10,17 @@ import { FieldError } from '@/components/ui/FieldError';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/theme';
 import { getLabelLength, MAX_LABEL_LENGTH } from '@/domain/saved/savedConversion';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useAppDispatch } from '@/stores/hooks';
 import { renameConversion } from '@/stores/savedConversionsSlice';
 
 import type { RootStackParamList } from '../navigation/routes';
 
 export function RenameConversionScreen({
-  navigation,
   route,
 }: NativeStackScreenProps<RootStackParamList, 'RenameConversion'>): ReactElement {
   const dispatch = useAppDispatch();
+  const closeScreen = useCloseScreen();
   const [label, setLabel] = useState(route.params.label);
   const labelLength = getLabelLength(label);
   const isTooLong = labelLength > MAX_LABEL_LENGTH;
@@ -29,7 +30,7 @@ export function RenameConversionScreen({
     if (!isValid) return;
     const updatedAt = new Date().toISOString();
     dispatch(renameConversion({ id: route.params.id, label: label.trim(), updatedAt }));
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
@@ -50,7 +51,7 @@ export function RenameConversionScreen({
       />
       {isTooLong && <FieldError message={`Use up to ${MAX_LABEL_LENGTH} characters`} />}
       <ButtonRow>
-        <Button label="Cancel" variant="secondary" onPress={navigation.goBack} />
+        <Button label="Cancel" variant="secondary" onPress={closeScreen} />
         <Button label="Rename" disabled={!isValid} onPress={submitLabel} />
       </ButtonRow>
     </Dialog>

@@ -1,9 +1,17 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { createMemoryStorage } from '@/dev/storage/memoryStorage';
 import { enterValue, queryResult } from '@/test/converter';
 import { dragElement } from '@/test/gestures';
-import { pressButton, pressOption, pressTab, restartApp, waitForWrites } from '@/test/interactions';
+import {
+  performAccessibilityAction,
+  pressButton,
+  pressOption,
+  pressTab,
+  restartApp,
+  waitForWrites,
+} from '@/test/interactions';
 import { advanceTimersBy, renderApp } from '@/test/renderApp';
 import { SAVED_CONVERSIONS_KEY, STORAGE_V1 } from '@/test/storedData';
 
@@ -75,11 +83,18 @@ describe('deleting', () => {
   test('the accessibility action deletes the row', async () => {
     await renderFixtureList();
 
-    await fireEventAsync(screen.getByText('Oven'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'delete' },
-    });
+    await performAccessibilityAction('Oven', 'delete');
 
     expect(screen.getByText('Deleted “Oven”')).toBeOnTheScreen();
+  });
+
+  test('the list scrolls again after a deletion interrupts the next swipe', async () => {
+    await renderFixtureList();
+    await dragElement(screen.getByText('Morning run'), { dx: -200 });
+
+    await swipeRow('Oven', { dx: -80, isReleased: false });
+
+    expect(screen.UNSAFE_getByType(ScrollView).props.scrollEnabled).toBe(true);
   });
 
   test('undoing several quick deletions restores the same records in the same order', async () => {

@@ -22,7 +22,7 @@ export function SavedScreen({
     <ScreenContainer>
       <TabHeader title="Saved" />
       {conversions.length > 0 ? (
-        // FlashList cannot measure rows that change while their tab is hidden.
+        // Remounting measures the rows that changed while the tab was hidden, and shows the newest.
         isTabSelected && <SavedList conversions={conversions} />
       ) : (
         <ScreenScrollView screenKind="tab">

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { IconTile } from '@/components/ui/IconTile';
 import { openUnitPicker } from '@/test/converter';
-import { enterText, pressButton, pressOption, restartApp } from '@/test/interactions';
+import { openKeyboard, setWindowSize } from '@/test/deviceEvents';
+import { enterText, pressButton, pressOption, pressTwice, restartApp } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 async function openLengthPicker() {
@@ -21,6 +23,18 @@ test('a starred unit appears under Favorites when the picker reopens', async () 
 
   expect(screen.getByRole('heading', { name: 'Favorites' })).toBeVisible();
   expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Statute mile');
+});
+
+test('starring a unit moves no row', async () => {
+  await openLengthPicker();
+  const getRowLabels = () =>
+    screen.getAllByRole('radio').map((row) => row.props.accessibilityLabel);
+  const expectedLabels = getRowLabels();
+
+  await pressButton('Star Furlong');
+
+  expect(screen.getByRole('button', { name: 'Unstar Furlong' })).toBeVisible();
+  expect(getRowLabels()).toEqual(expectedLabels);
 });
 
 test('favorites survive a restart', async () => {
@@ -50,6 +64,14 @@ test('choosing the unit of the other side swaps the pair', async () => {
   expect(screen.getByRole('button', { name: 'Convert to Kilometre' })).toBeVisible();
 });
 
+test('a double tap swaps the pair only once', async () => {
+  await openLengthPicker();
+
+  await pressTwice(screen.getByRole('radio', { name: 'Statute mile' }));
+
+  expect(screen.getByRole('button', { name: 'Convert to Kilometre' })).toBeVisible();
+});
+
 test('a row shows its size in the base unit', async () => {
   await openLengthPicker();
 
@@ -75,3 +97,19 @@ test('the link to a match in another category selects that unit', async () => {
   expect(screen.getByRole('radio', { name: 'Weight' })).toBeChecked();
   expect(screen.getByRole('button', { name: 'Convert from Gram' })).toBeVisible();
 });
+
+test.each([
+  { width: 390, height: 844, iconCount: 1 },
+  { width: 360, height: 640, iconCount: 0 },
+])(
+  'above the keyboard at $width × $height, "No units match" has $iconCount icons',
+  async ({ iconCount, ...size }) => {
+    setWindowSize(size);
+    await openLengthPicker();
+    await openKeyboard();
+
+    enterText('Search units', 'gram');
+
+    expect(screen.UNSAFE_queryAllByType(IconTile)).toHaveLength(iconCount);
+  },
+);

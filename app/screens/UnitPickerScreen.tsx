@@ -8,6 +8,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { searchUnits, type Unit } from '@/domain/units';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { selectCategory, selectUnit } from '@/stores/converterSelectors';
 import { setCategory, setUnit } from '@/stores/converterSlice';
 import { useAppDispatch, useAppSelector } from '@/stores/hooks';
@@ -15,11 +16,11 @@ import { useAppDispatch, useAppSelector } from '@/stores/hooks';
 import type { RootStackParamList } from '../navigation/routes';
 
 export function UnitPickerScreen({
-  navigation,
   route,
 }: NativeStackScreenProps<RootStackParamList, 'UnitPicker'>): ReactElement {
   const { side } = route.params;
   const dispatch = useAppDispatch();
+  const closeScreen = useCloseScreen();
   const category = useAppSelector(selectCategory);
   const selectedUnit = useAppSelector((state) => selectUnit(state, side));
   const [query, setQuery] = useState('');
@@ -29,18 +30,16 @@ export function UnitPickerScreen({
     (unit: Unit) => {
       dispatch(setCategory(unit.categoryId));
       dispatch(setUnit({ side, unitId: unit.id }));
-      navigation.goBack();
+      closeScreen();
     },
-    [dispatch, navigation, side],
+    [closeScreen, dispatch, side],
   );
 
   return (
     <ScreenContainer isModal>
       <ScreenHeader
         title={`Convert ${side}`}
-        trailing={
-          <IconButton icon="close" label="Close" variant="surface" onPress={navigation.goBack} />
-        }
+        trailing={<IconButton icon="close" label="Close" variant="surface" onPress={closeScreen} />}
       />
       <SearchField label="Search units" value={query} onChangeText={setQuery} />
       {units.length > 0 ? (

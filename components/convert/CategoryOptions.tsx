@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { MAX_NUMERAL_FONT_SCALE, SPACING } from '@/constants/theme';
 import {
   findSelectedFraction,
   KITCHEN_FRACTIONS,
@@ -49,6 +49,7 @@ function FractionChips(): ReactElement {
         <Chip
           key={fraction}
           label={fraction}
+          labelProps={{ variant: 'fraction', maxFontSizeMultiplier: MAX_NUMERAL_FONT_SCALE }}
           isSelected={fraction === selectedFraction}
           onPress={() => editInput((text) => replaceFraction(text, fraction))}
           style={styles.fraction}

@@ -43,5 +43,5 @@ function RateOrHint(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  details: { flex: 1 },
+  details: { flexGrow: 1, flexShrink: 1 },
 });

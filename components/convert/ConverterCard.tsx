@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
@@ -18,6 +18,9 @@ import { ValueField } from './ValueField';
 import { Card } from '../ui/Card';
 import { SwapButton } from '../ui/SwapButton';
 
+/** Above this font scale, a neighbor would break the unit name or the rate in mid-word. */
+const MAX_INLINE_FONT_SCALE = 1.2;
+
 /**
  * Lays out the converter. Each part subscribes to the store by itself, so a keystroke re-renders
  * only the parts whose text changes.
@@ -27,6 +30,7 @@ export function ConverterCard({ onInputFocus }: { onInputFocus: () => void }): R
   const dispatch = useAppDispatch();
   const { recordSelection, insertAtCursor } = useCursorInsertion();
   const [isInputFocused, setIsInputFocused] = useState(false);
+  const isFooterStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
 
   return (
     <Card>
@@ -53,13 +57,14 @@ export function ConverterCard({ onInputFocus }: { onInputFocus: () => void }): R
       </View>
       <View style={styles.row}>
         <UnitButton side="to" />
-        <ExactnessTag />
+        {!isFooterStacked && <ExactnessTag />}
       </View>
       <View style={[styles.row, styles.valueRow]}>
         <ResultValue />
         <CopyResultButton />
       </View>
-      <View style={styles.row}>
+      <View style={[styles.footer, isFooterStacked ? styles.column : styles.row]}>
+        {isFooterStacked && <ExactnessTag />}
         <ConversionDetails />
         <SaveButton />
       </View>
@@ -69,6 +74,8 @@ export function ConverterCard({ onInputFocus }: { onInputFocus: () => void }): R
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  column: { alignItems: 'flex-start', gap: SPACING.sm },
+  footer: { marginTop: SPACING.xs },
   sourceUnitRow: { justifyContent: 'space-between', marginTop: -SPACING.xs },
   valueRow: { minHeight: 52 },
   dividerRow: { marginVertical: -2 },

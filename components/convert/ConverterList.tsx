@@ -30,7 +30,7 @@ export function ConverterList(): ReactElement {
   const hasResult = useAppSelector(selectHasResult);
   const listRef = useRef<FlashListRef<Unit>>(null);
 
-  const scrollToTop = useCallback(() => listRef.current?.scrollToTop(), []);
+  const scrollToTop = useCallback(() => listRef.current?.scrollToTop({ animated: false }), []);
   useEffect(scrollToTop, [scrollToTop, category]);
   // A conversion opened from Saved must not be above the scroll position.
   useFocusEffect(scrollToTop);

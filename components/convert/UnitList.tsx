@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import type { Category, Unit } from '@/domain/units';
 import { selectFavoriteUnitIds } from '@/stores/favoriteUnitsSlice';
@@ -40,10 +40,12 @@ export function UnitList({
 }: UnitListProps): ReactElement {
   const favoriteUnitIds = useAppSelector(selectFavoriteUnitIds);
   const listRef = useRef<FlashListRef<UnitListItem>>(null);
-  const favoriteUnits = units.filter((unit) => favoriteUnitIds.has(unit.id));
+  // A Favorites section that changed with each star would move every row under the finger.
+  const [initialFavoriteUnitIds] = useState(favoriteUnitIds);
+  const favoriteUnits = units.filter((unit) => initialFavoriteUnitIds.has(unit.id));
 
   // The best match is the first row.
-  useEffect(() => listRef.current?.scrollToTop(), [query]);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
   return (
     <ScreenList

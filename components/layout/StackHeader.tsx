@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 import { ScreenHeader } from './ScreenHeader';
 import { IconButton } from '../ui/IconButton';
@@ -12,18 +13,13 @@ export function StackHeader({
   title: string;
   trailing?: ReactNode;
 }): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <ScreenHeader
       title={title}
       titleLayout="centered"
       leading={
-        <IconButton
-          icon="chevron-back"
-          label="Back"
-          variant="surface"
-          onPress={navigation.goBack}
-        />
+        <IconButton icon="chevron-back" label="Back" variant="surface" onPress={closeScreen} />
       }
       trailing={trailing}
     />

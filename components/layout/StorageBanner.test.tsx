@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createMemoryStorage } from '@/dev/storage/memoryStorage';
 import { enterValue, queryResult } from '@/test/converter';
-import { pressButton, pressTab, restartApp, waitForWrites } from '@/test/interactions';
-import { renderApp } from '@/test/renderApp';
+import {
+  performAccessibilityAction,
+  pressButton,
+  pressTab,
+  restartApp,
+  waitForWrites,
+} from '@/test/interactions';
+import { advanceTimersBy, renderApp } from '@/test/renderApp';
 import { SAVED_CONVERSIONS_KEY, STORAGE_V1 } from '@/test/storedData';
 
 const CORRUPT_VALUE = '{"records":"[{';
@@ -59,6 +66,17 @@ describe('with a corrupt key', () => {
     expect(storage.values.get(SAVED_CONVERSIONS_KEY)).toBe(CORRUPT_VALUE);
   });
 
+  test('only the visible tab is announced', async () => {
+    await pressTab('Saved');
+
+    await advanceTimersBy(500);
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      [expect.stringContaining("Can't read your saved data")],
+      ['Save a conversion to reuse it'],
+    ]);
+  });
+
   test('Save does not claim that the conversion is stored', async () => {
     await pressButton('Save');
 
@@ -80,6 +98,17 @@ test('"Try again" merges stored records with those saved during the fault', asyn
 
   expect(screen.getByText('US gallon to Litre')).toBeVisible();
   expect(screen.getByText('Morning run')).toBeVisible();
+});
+
+test('Undo restores a conversion that was deleted before "Start fresh"', async () => {
+  const storage = createMemoryStorage({ ...STORAGE_V1, 'arcmile:favoriteUnits': CORRUPT_VALUE });
+  await renderApp({ storage, initialTab: 'Saved' });
+  await performAccessibilityAction('Oven', 'delete');
+  await pressButton('Start fresh');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('Oven')).toBeVisible();
 });
 
 describe('after a failed write', () => {

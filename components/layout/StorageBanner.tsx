@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
@@ -37,27 +37,41 @@ export function StorageBanner(): ReactElement | null {
   const isReadFault = fault !== 'write-failed';
   return (
     <Card style={styles.banner}>
-      <Notice icon="warning" {...FAULT_TEXTS[fault]}>
-        <ButtonRow>
-          <Button
-            label="Try again"
-            disabled={isRecovering}
-            onPress={isReadFault ? retryRead : retryWrites}
-          />
-          {isReadFault && (
+      <ScrollView
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <Notice icon="warning" {...FAULT_TEXTS[fault]}>
+          <ButtonRow>
             <Button
-              label="Start fresh"
-              variant="secondary"
+              label="Try again"
               disabled={isRecovering}
-              onPress={startFresh}
+              onPress={isReadFault ? retryRead : retryWrites}
             />
-          )}
-        </ButtonRow>
-      </Notice>
+            {isReadFault && (
+              <Button
+                label="Start fresh"
+                variant="secondary"
+                disabled={isRecovering}
+                onPress={startFresh}
+              />
+            )}
+          </ButtonRow>
+        </Notice>
+      </ScrollView>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: SCREEN_GUTTER, marginBottom: SPACING.md },
+  // At a large font scale, an uncapped banner would fill the screen.
+  banner: {
+    maxHeight: '35%',
+    overflow: 'hidden',
+    marginHorizontal: SCREEN_GUTTER,
+    marginBottom: SPACING.md,
+    padding: 0,
+  },
+  content: { padding: SPACING.lg },
 });

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated, Platform, View } from 'react-native';
 
 import {
   FONT_FAMILIES,
@@ -19,6 +19,8 @@ import { AppText } from '../ui/AppText';
 import { EdgeFade } from '../ui/EdgeFade';
 import { Touchable } from '../ui/Touchable';
 
+/** iOS has no trait for a single tab. VoiceOver derives it from the container's `tabbar` trait. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 const LONG_LABEL_LENGTH = 9;
 const LONG_LABEL_WEIGHT = 1.4;
 
@@ -48,7 +50,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
       {routes[focusedIndex]?.name !== 'Map' && <EdgeFade edge="bottom" height={tabBarInset} />}
       <View style={[styles.bar, { bottom: tabBarInset - TAB_BAR_HEIGHT }]}>
         <View
-          role="tablist"
+          accessibilityRole={TAB_BAR_ROLE}
           style={styles.row}
           onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
         >

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'react';
 import { Animated, PanResponder, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -51,6 +51,9 @@ export function SwipeToDelete({
       }),
     [animateTo, onDelete, onSwipeActiveChange, translateX, windowWidth],
   );
+
+  // Deleting another row can unmount this one during its swipe, and then no release event follows.
+  useEffect(() => () => onSwipeActiveChange(false), [onSwipeActiveChange]);
 
   // Hidden at rest, so that it does not show through the anti-aliased corners of the list.
   const opacity = translateX.interpolate({

@@ -4,7 +4,7 @@ import type { IconName } from '@/constants/icons';
 import { type ColorToken, RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 
-import { AppText } from './AppText';
+import { AppText, type AppTextProps } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -15,6 +15,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   variant?: ButtonVariant;
   shape?: 'block' | 'pill';
+  labelProps?: Pick<AppTextProps, 'variant' | 'maxFontSizeMultiplier'>;
 }
 
 const CONTENT_COLORS: Record<ButtonVariant, ColorToken> = {
@@ -30,6 +31,7 @@ export function Button({
   icon,
   variant = 'primary',
   shape = 'block',
+  labelProps,
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
@@ -42,7 +44,7 @@ export function Button({
       style={[styles.button, styles[shape], styles[variant], style]}
     >
       {icon && <Icon name={icon} size={18} color={contentColor} />}
-      <AppText variant="label" color={contentColor} style={styles.label}>
+      <AppText variant="label" color={contentColor} {...labelProps} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -7,6 +7,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
+import { KeyboardCollapsible } from '../layout/KeyboardCollapsible';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -16,12 +17,17 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** The height from the top of a header with a search field to the bottom of the button. */
+const HEADER_TO_ACTION_HEIGHT = 390;
+
 /** An empty or error state, centered in the free space of its parent. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   useAnnouncement(title);
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} size="large" />
+      <KeyboardCollapsible requiredHeight={HEADER_TO_ACTION_HEIGHT}>
+        <IconTile icon={icon} size="large" />
+      </KeyboardCollapsible>
       <View style={styles.texts}>
         <AppText role="heading" variant="section" style={styles.title}>
           {title}

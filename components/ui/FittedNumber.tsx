@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MAX_NUMERAL_FONT_SCALE, TEXT_VARIANTS } from '@/constants/theme';
 import { useFittedFontSize } from '@/hooks/useFittedFontSize';
@@ -39,7 +40,7 @@ export function FittedNumber({
       maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}
       variant={variant}
       {...textProps}
-      style={[{ fontSize, letterSpacing: fontSize * LETTER_SPACING_EM }, style]}
+      style={[styles.number, { fontSize, letterSpacing: fontSize * LETTER_SPACING_EM }, style]}
     >
       {text}
       {suffixText !== '' && (
@@ -54,3 +55,9 @@ export function FittedNumber({
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  // adjustsFontSizeToFit does not scale a fixed lineHeight. If pixel rounding made the frame shorter
+  // than that line, no size would fit, and both platforms would fall back to 4 points.
+  number: { lineHeight: undefined, includeFontPadding: false },
+});
