@@ -118,6 +118,13 @@ test('toggling the sign negates one axis', () => {
   });
 });
 
+test.each([
+  ['33°51′S', '33.85'],
+  ['N 48.8584', '-48.8584'],
+])('negating %j gives %j', (text, expectedText) => {
+  expect(toggleDraftSign(createTypedDraft('dd', [text]), 'lat').texts.lat).toBe(expectedText);
+});
+
 test('a draft survives JSON serialization', () => {
   const draft = switchDraftFormat(SYDNEY_DRAFT, 'dms');
 

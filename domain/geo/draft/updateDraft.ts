@@ -1,5 +1,6 @@
 import { toggleSign } from '../../units';
 import { COORDINATE_FORMATS, type CoordinateFormat } from '../formatCoordinates';
+import { formatTrimmed } from '../formatNumber';
 import type { Axis } from '../geoPoint';
 import { evaluateDraft } from './evaluateDraft';
 import {
@@ -9,6 +10,7 @@ import {
   type DraftHemispheres,
   type PointDraft,
 } from './pointDraft';
+import { parseSingleAngle } from '../parsing/parseSingleAngle';
 
 /**
  * Discards the source point and empties each other format that holds a complete point, since an
@@ -31,7 +33,10 @@ export function editDraftField(draft: PointDraft, field: DraftField, text: strin
 
 /** Negates a decimal degrees field, as its ± button does. */
 export function toggleDraftSign(draft: PointDraft, field: Axis): PointDraft {
-  return editDraftField(draft, field, toggleSign(draft.texts[field]));
+  // Text such as "33°51′S" cannot take a sign, so it is converted to decimal degrees first.
+  const angleDeg = parseSingleAngle(draft.texts[field], field);
+  const text = angleDeg === null ? draft.texts[field] : formatTrimmed(angleDeg, 6);
+  return editDraftField(draft, field, toggleSign(text));
 }
 
 export function setDraftHemisphere<Toggle extends keyof DraftHemispheres>(
