@@ -100,6 +100,19 @@ test('"Show on map" opens Map with a pin on the point', async () => {
   expect(getMapCanvasProps().pins.points).toEqual([{ lat: 40, lon: -74 }]);
 });
 
+test.each([
+  ['heading', 'Coordinates'],
+  ['button', 'Antipode'],
+])('a keystroke does not re-render the %s "%s"', async (role, name) => {
+  await renderCoordinates();
+  enterPoint('40', '-74');
+  const propsBeforeKeystroke = screen.getByRole(role, { name }).props;
+
+  enterText('Latitude', '4');
+
+  expect(screen.getByRole(role, { name }).props).toBe(propsBeforeKeystroke);
+});
+
 test('Undo restores a cleared point', async () => {
   await renderCoordinates();
   enterPoint('40', '-74');

@@ -3,11 +3,10 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { FONT_FAMILIES, RADII, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
-import type { GeoPoint } from '@/domain/geo';
 import { useOpenGeoTool } from '@/hooks/useOpenGeoTool';
 import { GEO_TOOL_IDS, type GeoToolId, setLookupPoint } from '@/stores/geoToolsSlice';
-import { useAppDispatch } from '@/stores/hooks';
-import type { PointOrigin } from '@/stores/pointsSlice';
+import { useAppSelector, useAppStore } from '@/stores/hooks';
+import { selectPoint, selectPointEntry } from '@/stores/pointsSlice';
 
 import { DestinationHint } from './DestinationHint';
 import { GEO_TOOLS } from './geoTools';
@@ -19,29 +18,23 @@ import { Touchable } from '../ui/Touchable';
 /** In points, at the default font scale. */
 const MIN_TILE_WIDTH = 72;
 
-interface GeoToolTilesProps {
-  /** Passed to the tool that is opened. */
-  point: GeoPoint | null;
-  origin?: PointOrigin;
-}
-
-export function GeoToolTiles({ point, origin }: GeoToolTilesProps): ReactElement {
+/** Each tile opens its tool with the point of the Coordinates tab. */
+export function GeoToolTiles(): ReactElement {
   const styles = useStyles();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const openGeoTool = useOpenGeoTool();
   const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
 
   function openTile(toolId: GeoToolId): void {
-    if (toolId === 'reverse') dispatch(setLookupPoint(point));
+    const point = selectPoint(store.getState(), 'coordinates');
+    const { origin } = selectPointEntry(store.getState(), 'coordinates');
+    if (toolId === 'reverse') store.dispatch(setLookupPoint(point));
     openGeoTool({ toolId, point, origin });
   }
 
   return (
     <>
-      <SectionHeader
-        title="Geo Tools"
-        accessory={point && <DestinationHint point={point} style={styles.hint} />}
-      />
+      <SectionHeader title="Geo Tools" accessory={<TilesHint />} />
       <View style={styles.tiles}>
         {GEO_TOOL_IDS.map((toolId) => {
           const { label, icon } = GEO_TOOLS[toolId];
@@ -62,6 +55,12 @@ export function GeoToolTiles({ point, origin }: GeoToolTilesProps): ReactElement
       </View>
     </>
   );
+}
+
+function TilesHint(): ReactElement | null {
+  const styles = useStyles();
+  const point = useAppSelector((state) => selectPoint(state, 'coordinates'));
+  return point && <DestinationHint point={point} style={styles.hint} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
