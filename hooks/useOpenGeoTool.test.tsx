@@ -28,6 +28,11 @@ describe('from the pin sheet', () => {
     expect(getLatitudes()).toEqual(['1', '2']);
   });
 
+  test('a dropped pin has no data attribution', () => {
+    expect(screen.getAllByText('Dropped pin')).toHaveLength(2);
+    expect(screen.queryByText('© OpenStreetMap contributors')).toBeNull();
+  });
+
   test('a repeated pin replaces nothing', async () => {
     await pressButton('Back');
 
@@ -88,6 +93,12 @@ describe('with a named place as point B', () => {
     await pressButton('Change sign of Point B longitude');
 
     expect(screen.queryByText('Lisbon')).toBeNull();
+  });
+
+  test('attributes the name to OpenStreetMap', async () => {
+    await renderPlace();
+
+    expect(screen.getByText('© OpenStreetMap contributors')).toBeOnTheScreen();
   });
 
   test('returns to the Geo Tools screen that is already in the stack', async () => {

@@ -17,7 +17,10 @@ export type ToolPointId = (typeof TOOL_POINT_IDS)[number];
 export type PointId = ToolPointId | 'coordinates';
 
 /** Where a point came from. It is discarded when the point is edited. */
-export type PointOrigin = { kind: 'place'; name: string } | { kind: 'fix'; position: Position };
+export type PointOrigin =
+  | { kind: 'place'; name: string } // `name` is the provider's data and needs its attribution
+  | { kind: 'pin'; name: string }
+  | { kind: 'fix'; position: Position };
 
 interface PointEntry {
   draft: PointDraft;

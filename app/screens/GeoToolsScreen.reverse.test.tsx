@@ -77,6 +77,17 @@ test('a build without a provider says so', async () => {
   expect(screen.getByText("Place search isn't set up")).toBeOnTheScreen();
 });
 
+test('"Show on map" passes the address to the pin without another request', async () => {
+  const { placeProvider } = await renderWithPoint();
+  await pressAndWait('Reverse');
+
+  await pressAndWait('Show on map');
+
+  expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+  expect(screen.getByText(/5 Avenue Anatole France/)).toBeOnTheScreen();
+  expect(placeProvider.reverse).toHaveBeenCalledTimes(1);
+});
+
 test('using the address as a point returns to the same Geo Tools screen', async () => {
   await renderWithPoint();
   await pressAndWait('Reverse');

@@ -12,6 +12,8 @@ import { PASTE_ERROR_TEXTS } from './pasteErrorTexts';
 import { ApproximateNotice } from '../location/ApproximateNotice';
 import { LocationNotice } from '../location/LocationNotice';
 import { WaitingNotice } from '../location/WaitingNotice';
+import { ATTRIBUTION_TEXT } from '../places/Attribution';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
 import { Notice } from '../ui/Notice';
@@ -36,7 +38,16 @@ export function PointStatus({ input }: { input: PointInputController }): ReactEl
   }
   if (!origin) return null;
   if (origin.kind === 'fix') return <FixAccuracy position={origin.position} />;
-  return <StatusTag label={origin.name} icon="location" tone="accent" />;
+  return (
+    <View style={styles.origin}>
+      <StatusTag label={origin.name} icon="location" tone="accent" />
+      {origin.kind === 'place' && (
+        <AppText variant="tabLabel" color="textSecondary">
+          {ATTRIBUTION_TEXT}
+        </AppText>
+      )}
+    </View>
+  );
 }
 
 function StatusTag(tagProps: TagProps): ReactElement {
@@ -83,7 +94,11 @@ function FixAccuracy({ position }: { position: Position }): ReactElement {
         icon="warning"
         tone="warning"
       />
-      {position.accuracyLevel === 'approximate' && <ApproximateNotice />}
+      {position.accuracyLevel === 'approximate' && (
+        <View style={styles.notice}>
+          <ApproximateNotice />
+        </View>
+      )}
     </>
   );
 }
@@ -100,7 +115,7 @@ function CandidateChooser({ candidates, onChoose, onCancel }: CandidateChooserPr
       <Notice
         icon="help"
         title="Which point did you mean?"
-        message="The pasted text fits more than one. Latitude comes first."
+        message="The pasted text could mean any of these (latitude, longitude)."
       >
         <View style={styles.candidates}>
           {candidates.map((candidate, index) => (
@@ -119,6 +134,13 @@ function CandidateChooser({ candidates, onChoose, onCancel }: CandidateChooserPr
 }
 
 const styles = StyleSheet.create({
+  origin: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
   tag: { alignSelf: 'flex-start', maxWidth: '100%' },
   notice: { paddingTop: SPACING.sm },
   candidates: { gap: SPACING.sm },

@@ -1,5 +1,4 @@
-import type { DraftField, FieldError } from '@/domain/geo';
-import { groupThousands } from '@/domain/geo/formatNumber';
+import { type DraftField, type FieldError, groupThousands } from '@/domain/geo';
 import type { PointId } from '@/stores/pointsSlice';
 
 interface FieldTexts {

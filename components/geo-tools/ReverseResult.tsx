@@ -35,7 +35,7 @@ export function ReverseResult({ point, place }: { point: GeoPoint; place: Place 
       <Attribution places={[place]} />
       <View style={styles.map}>
         <SmallMap points={[place]} label={`Map of ${place.name}`} />
-        <ShowOnMapButton point={place} pinLabel={place.name} />
+        <ShowOnMapButton point={place} place={place} />
       </View>
     </>
   );

@@ -60,7 +60,11 @@ function AddressLookup(): ReactElement | null {
           <EmptyState
             icon="home-outline"
             title="The address of any point"
-            message="Type or paste a point, or use your location. It is sent only when you look it up."
+            message={
+              point
+                ? 'This point is sent only when you look it up.'
+                : 'Type or paste a point, or use your location. It is sent only when you look it up.'
+            }
           />
         </>
       );

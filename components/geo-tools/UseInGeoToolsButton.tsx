@@ -2,26 +2,28 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import type { GeoPoint } from '@/domain/geo';
+import type { MapPin } from '@/domain/map';
 import { useOpenGeoTool } from '@/hooks/useOpenGeoTool';
 
 import { DestinationHint } from './DestinationHint';
 import { Button } from '../ui/Button';
 
+interface UseInGeoToolsButtonProps extends Pick<MapPin, 'point' | 'place'> {
+  name: string;
+}
+
 export function UseInGeoToolsButton({
   point,
+  place,
   name,
-}: {
-  point: GeoPoint;
-  name: string;
-}): ReactElement {
+}: UseInGeoToolsButtonProps): ReactElement {
   const openGeoTool = useOpenGeoTool();
   return (
     <View>
       <Button
         label="Use in Geo Tools"
         icon="compass-outline"
-        onPress={() => openGeoTool({ point, origin: { kind: 'place', name } })}
+        onPress={() => openGeoTool({ point, origin: { kind: place ? 'place' : 'pin', name } })}
       />
       <DestinationHint point={point} style={styles.hint} />
     </View>

@@ -24,6 +24,7 @@ export {
   formatUtm,
 } from './formatCoordinates';
 export { formatDistances, formatShortDistance, type FormattedDistance } from './formatDistance';
+export { groupThousands } from './formatNumber';
 export { formatPointsAsCsv } from './formatPointsAsCsv';
 export {
   type Axis,
@@ -39,7 +40,6 @@ export {
   calculateDestinationPoint,
   calculateDistanceM,
   calculateInitialBearingDeg,
-  EARTH_RADIUS_M,
 } from './greatCircle';
 export { MAX_COORDINATE_TEXT_LENGTH, parseCoordinates } from './parsing/parseCoordinates';
 export type { CoordinateErrorReason, CoordinateParseResult } from './parsing/parseResult';

@@ -45,6 +45,11 @@ test('Coordinates with invalid and ambiguous input', async ({ page }) => {
   await enterText(page, 'Latitude', '91');
   await enterText(page, 'Longitude', '-122.41941550000001');
   await captureScreen(page, 'coordinates-field-error');
+
+  await pressOption(page, 'DMS');
+  await enterText(page, 'Latitude minutes', '60');
+  await enterText(page, 'Longitude degrees', '002 17.670');
+  await captureScreen(page, 'coordinates-dms-error');
 });
 
 for (const { scenario, text } of LOCATION_STATES) {

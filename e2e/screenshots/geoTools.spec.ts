@@ -2,6 +2,7 @@ import { captureScreen, openPreview } from './capture';
 import { test } from '../fixtures';
 import { enterText, pressButton, pressOption, pressTab } from '../interactions';
 import { dropPin } from '../mapGestures';
+import { openSearchResult } from '../placeSearch';
 import { enterToolPoint } from '../pointInput';
 
 test.beforeEach(async ({ page }) => {
@@ -22,11 +23,23 @@ test('Distance & Bearing', async ({ page }) => {
   await captureScreen(page, 'geo-distance-empty');
 
   await enterToolPoint(page, 'A', '0', '0');
-  for (const [name, lon] of Object.entries({ long: '90', short: '-0.005', zero: '0' })) {
+  const lonsByName = { long: '90', short: '-0.005', zero: '0', antipodal: '180' };
+  for (const [name, lon] of Object.entries(lonsByName)) {
     await enterToolPoint(page, 'B', '0', lon);
     await page.getByText('Initial bearing').scrollIntoViewIfNeeded();
     await captureScreen(page, `geo-distance-${name}`);
   }
+});
+
+test('Distance between two places', async ({ page }) => {
+  await pressTab(page, 'Places');
+  await openSearchResult(page, 'Llanfair');
+  await pressButton(page, 'Use as point B');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await openSearchResult(page, 'Eiffel Tower');
+  await pressButton(page, 'Use as point A');
+  await captureScreen(page, 'geo-distance-places');
 });
 
 test('Random Points', async ({ page }) => {
