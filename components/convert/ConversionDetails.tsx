@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeRate, formatMixedUnits } from '@/domain/units';
+import { describeRate, formatMixedUnits, type Unit } from '@/domain/units';
 import {
   selectConversionRequest,
   selectInvalidReason,
@@ -28,15 +28,21 @@ function MixedUnits(): ReactElement | null {
   return text === null ? null : <AppText variant="label">{text}</AppText>;
 }
 
+/** Uses no-break spaces in a symbol such as "US mpg", so that it stays on one line. */
+function preventSymbolWrap(text: string, { symbol }: Unit): string {
+  return text.replaceAll(symbol, symbol.replaceAll(' ', '\u00a0'));
+}
+
 function RateOrHint(): ReactElement {
   const fromUnit = useAppSelector(selectFromUnit);
   const toUnit = useAppSelector(selectToUnit);
   const tempMode = useAppSelector(selectTempMode);
   const invalidReason = useAppSelector(selectInvalidReason);
+  const rateText = describeRate({ fromUnitId: fromUnit.id, toUnitId: toUnit.id, tempMode });
   return (
     <AppText variant="caption" color="textSecondary">
       {invalidReason === null
-        ? describeRate({ fromUnitId: fromUnit.id, toUnitId: toUnit.id, tempMode })
+        ? [fromUnit, toUnit].reduce(preventSymbolWrap, rateText)
         : getInputErrorHint(invalidReason, fromUnit)}
     </AppText>
   );

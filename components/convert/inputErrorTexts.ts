@@ -21,7 +21,7 @@ export function getInputErrorHint(reason: InvalidInputReason, fromUnit: Unit): s
     case 'negative':
       return `${getCategory(fromUnit.categoryId).name} starts at 0`;
     case 'below-absolute-zero':
-      return `The lowest reading is ${formatAbsoluteZero(fromUnit)}`;
+      return `Lowest reading: ${formatAbsoluteZero(fromUnit)}`;
     case 'out-of-range':
       return `Use up to ${MAX_INPUT_LENGTH} characters and an exponent within ±${MAX_EXPONENT}`;
   }

@@ -18,8 +18,8 @@ const FAULT_TEXTS: Record<StorageFault, { title: string; message: string }> = {
     message: 'Saving is paused to protect it. Starting fresh keeps a backup.',
   },
   'newer-version': {
-    title: 'Update Arcmile to see your data',
-    message: 'A newer version saved it, so saving is paused. Starting fresh keeps a backup.',
+    title: 'Arcmile needs an update',
+    message: 'A newer version saved your data, so saving is paused. Starting fresh keeps a backup.',
   },
   'write-failed': {
     title: "Your changes aren't saved",

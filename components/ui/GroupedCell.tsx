@@ -24,7 +24,7 @@ export function GroupedCell({
   return (
     <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
       {children}
-      {!isLast && <View style={styles.separator} />}
+      <View style={[styles.separator, isLast && styles.lastSeparator]} />
     </View>
   );
 }
@@ -34,4 +34,6 @@ const useStyles = createThemedStyles((colors) => ({
   firstCell: { borderTopLeftRadius: RADII.list, borderTopRightRadius: RADII.list },
   lastCell: { borderBottomLeftRadius: RADII.list, borderBottomRightRadius: RADII.list },
   separator: { height: 1, marginHorizontal: SPACING.lg, backgroundColor: colors.border },
+  // The last row keeps the space, because FlashList ignores a one-pixel change in a row's height.
+  lastSeparator: { opacity: 0 },
 }));
