@@ -1,7 +1,8 @@
 import { captureScreen, openPreview } from './capture';
 import { test } from '../fixtures';
 import { pressOption, pressTab } from '../interactions';
-import { dragMap, dropPin } from '../mapGestures';
+import { dropPin } from '../mapGestures';
+import { dropPinNearPosition } from '../placeSearch';
 
 const STATES = [
   { name: 'low-accuracy', query: 'location=imprecise', text: 'Low accuracy' },
@@ -34,8 +35,7 @@ test('Map with a live position and a pin', async ({ page }) => {
   await captureScreen(page, 'map-dms');
 
   await pressOption(page, 'UTM');
-  await dragMap(page, { x: 200, y: 150 }, { x: 140, y: 170 });
-  await dropPin(page, { x: 270, y: 140 });
+  await dropPinNearPosition(page);
   await captureScreen(page, 'map-pin');
 });
 

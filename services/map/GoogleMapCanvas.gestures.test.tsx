@@ -82,6 +82,17 @@ describe('touches', () => {
     expect(mockMap.animateCamera.mock.calls).toEqual([[NATIVE_FOLLOW_TARGET]]);
   });
 
+  test('sends no command when the camera becomes idle during a touch', async () => {
+    const { updateProps } = await renderReadyCanvas();
+    await emitTouchEvent('touchStart');
+    await emitMapEvent('onRegionChangeStart', REGION, { isGesture: true });
+    await updateProps({ cameraTarget: FOLLOW_TARGET });
+
+    await emitMapEvent('onRegionChangeComplete', ZOOMED_REGION);
+
+    expect(mockMap.animateCamera).not.toHaveBeenCalled();
+  });
+
   test('a tap sends no command that could cancel a double-tap zoom', async () => {
     await renderReadyCanvas();
 

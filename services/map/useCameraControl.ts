@@ -38,7 +38,7 @@ interface CameraControl {
   handleMoveEnd: (region: Region) => void;
 }
 
-/** Moves the native camera to each `cameraTarget` while the map is ready and not touched. Reports drags. */
+/** Moves the camera to each `cameraTarget` once the map is ready and untouched; reports drags. */
 export function useCameraControl(
   mapRef: RefObject<MapView | null>,
   { initialCamera, readyCount }: NativeViewState,
@@ -52,7 +52,7 @@ export function useCameraControl(
   if (isTouched && readyCount === 0) setIsTouched(false);
 
   function applyRequest(): void {
-    if (!requestRef.current) return;
+    if (!requestRef.current || isTouched) return;
     const { center, zoom, isInitial } = requestRef.current;
     // A target that only follows the position waits for the gesture to end.
     if (gestureRef.current && zoom === undefined) return;
@@ -79,7 +79,7 @@ export function useCameraControl(
 
   const handleDelayElapsed = useEffectEvent(applyRequest);
   useEffect(() => {
-    if (readyCount === 0 || isTouched) return;
+    if (readyCount === 0) return;
     const timeoutId = setTimeout(() => handleDelayElapsed(), CAMERA_COMMAND_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [
