@@ -7,6 +7,7 @@ import {
   getDefaultPair,
   getUnit,
   isCategoryPair,
+  parseQuantity,
   type TempMode,
 } from '@/domain/units';
 
@@ -34,6 +35,17 @@ function swapPair(state: ConverterState): void {
   [state.fromUnitId, state.toUnitId] = [state.toUnitId, state.fromUnitId];
 }
 
+function assignUnit(state: ConverterState, side: UnitSide, unitId: string): void {
+  const oppositeUnitId = side === 'from' ? state.toUnitId : state.fromUnitId;
+  if (unitId === oppositeUnitId) swapPair(state);
+  else state[`${side}UnitId`] = unitId;
+}
+
+/** True if `text` is `previousText` with one character appended or the last one removed. */
+function isKeystroke(previousText: string, text: string): boolean {
+  return text.slice(0, -1) === previousText || previousText.slice(0, -1) === text;
+}
+
 const initialState: ConverterState = {
   ...getDefaultPair('volume'),
   inputText: '',
@@ -46,7 +58,12 @@ export const converterSlice = createSlice({
   initialState,
   reducers: {
     setInputText(state, { payload }: PayloadAction<string>) {
-      state.inputText = payload;
+      // Only a paste sets the unit, because a typed "5 m" may be the start of "5 mi".
+      const quantity = isKeystroke(state.inputText, payload)
+        ? null
+        : parseQuantity(payload, state.categoryId);
+      if (quantity) assignUnit(state, 'from', quantity.unitId);
+      state.inputText = quantity?.numberText ?? payload;
     },
     setTempMode(state, { payload }: PayloadAction<TempMode>) {
       state.tempMode = payload;
@@ -56,9 +73,7 @@ export const converterSlice = createSlice({
       replacePair(state, state.previousPairs[categoryId] ?? getDefaultPair(categoryId));
     },
     setUnit(state, { payload }: PayloadAction<{ side: UnitSide; unitId: string }>) {
-      const oppositeUnitId = payload.side === 'from' ? state.toUnitId : state.fromUnitId;
-      if (payload.unitId === oppositeUnitId) swapPair(state);
-      else state[`${payload.side}UnitId`] = payload.unitId;
+      assignUnit(state, payload.side, payload.unitId);
     },
     swapUnits: swapPair,
     loadConversion(state, { payload }: PayloadAction<ConversionRequest>) {

@@ -55,6 +55,21 @@ test('"Use 1000" replaces the ambiguous input', async () => {
   expect(queryResult()).toHaveTextContent('3785.411784 L');
 });
 
+test('a pasted value with a symbol also sets the source unit', () => {
+  enterValue('2 UK gal');
+
+  expect(getValueField()).toHaveDisplayValue('2');
+  expect(queryResult()).toHaveTextContent('9.09218 L');
+});
+
+test('a typed symbol stays in the field', () => {
+  enterValue('2');
+
+  enterValue('2L');
+
+  expect(getValueField()).toHaveDisplayValue('2L');
+});
+
 test('the clear button empties the field', async () => {
   enterValue('12');
 

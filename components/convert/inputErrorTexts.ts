@@ -17,7 +17,7 @@ export const INPUT_ERROR_TITLES: Record<InvalidInputReason, string> = {
 export function getInputErrorHint(reason: InvalidInputReason, fromUnit: Unit): string {
   switch (reason) {
     case 'not-a-number':
-      return 'For example 1.5, 3/4 or 2e6';
+      return 'Just the number, such as 1.5, 3/4 or 2e6';
     case 'negative':
       return `${getCategory(fromUnit.categoryId).name} starts at 0`;
     case 'below-absolute-zero':

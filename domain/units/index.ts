@@ -7,6 +7,7 @@ export { groupDigits } from './formatNumber';
 export { formatMixedUnits } from './mixedUnits';
 export { normalizeNumberText } from './normalizeNumberText';
 export { MAX_EXPONENT, MAX_INPUT_LENGTH, parseApproximateNumber, parseNumber } from './parseNumber';
+export { parseQuantity } from './parseQuantity';
 export { findUnitInOtherCategory, searchUnits } from './search';
 export { UNIT_SOURCES } from './sources';
 export { findThousandsAmbiguity } from './thousandsAmbiguity';
