@@ -26,10 +26,16 @@ export function PlaceDetailScreen({
   const { place } = route.params;
   const { name, lat, lon } = place;
   const point = { lat, lon };
+  const providerPlace = isProviderPlace(place) ? place : undefined;
   const openGeoTool = useOpenGeoTool();
 
   function openDistanceTool(pointId: ToolPointId): void {
-    openGeoTool({ toolId: 'distance', pointId, point, origin: { kind: 'place', name } });
+    openGeoTool({
+      toolId: 'distance',
+      pointId,
+      point,
+      origin: providerPlace && { kind: 'place', name },
+    });
   }
 
   return (
@@ -41,7 +47,7 @@ export function PlaceDetailScreen({
           <PlaceSummary place={place} />
           <CoordinateFormatList point={point} />
           <View style={styles.actions}>
-            <ShowOnMapButton point={point} place={isProviderPlace(place) ? place : undefined} />
+            <ShowOnMapButton point={point} place={providerPlace} />
             <ButtonRow>
               {TOOL_POINT_IDS.map((pointId) => (
                 <Button

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import type { ScrollView, TextInput } from 'react-native';
 
 import { KeyboardCollapsible } from '@/components/layout/KeyboardCollapsible';
 import { ScreenContainer } from '@/components/layout/ScreenContainer';
@@ -14,11 +14,17 @@ const HEADER_AND_ERROR_HEIGHT = 400;
 
 export function PlacesScreen(): ReactElement {
   const search = usePlaceSearch();
+  const fieldRef = useRef<TextInput>(null);
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [search.input.kind, search.resultsQuery]);
+
+  function startNewSearch(): void {
+    search.changeText('');
+    fieldRef.current?.focus();
+  }
 
   return (
     <ScreenContainer>
@@ -26,6 +32,7 @@ export function PlacesScreen(): ReactElement {
         <TabHeader title="Places" />
       </KeyboardCollapsible>
       <SearchField
+        ref={fieldRef}
         label="Search places and addresses"
         value={search.text}
         onChangeText={search.changeText}
@@ -33,7 +40,7 @@ export function PlacesScreen(): ReactElement {
         onSubmitEditing={search.submitText}
       />
       <ScreenScrollView ref={scrollViewRef} screenKind="tab">
-        <SearchContent search={search} />
+        <SearchContent search={search} onNewSearch={startNewSearch} />
       </ScreenScrollView>
     </ScreenContainer>
   );

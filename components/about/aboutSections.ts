@@ -46,7 +46,7 @@ export const ABOUT_SECTIONS: readonly AboutSection[] = [
         icon: 'map-outline',
         title: 'Map views',
         subtitle:
-          'Google Maps draws the map, so Google sees the area you view, along with usage data that its map collects.',
+          'Google Maps draws the map, so Google sees the area you view, which starts at your position, and collects usage data.',
       },
       {
         icon: 'lock-closed-outline',

@@ -76,7 +76,7 @@ export function PinPanel({ pin, position, onClose }: PinPanelProps): ReactElemen
       </View>
       <PreferredFormatPicker />
       <PinAddress pin={pin} />
-      <UseInGeoToolsButton point={point} name={label} />
+      <UseInGeoToolsButton point={point} place={pin.place} name={label} />
     </>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { MIN_QUERY_LENGTH } from '@/domain/places';
-import type { PlaceSearch } from '@/hooks/usePlaceSearch';
 
 import { PlaceList } from './PlaceList';
 import { RecentsAndFavorites } from './RecentsAndFavorites';
-import { SearchResults } from './SearchResults';
+import { SearchResults, type SearchResultsProps } from './SearchResults';
 import { PASTE_ERROR_TEXTS } from '../coordinates/pasteErrorTexts';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
@@ -13,7 +12,7 @@ import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 
 /** Everything below the search field of Places. */
-export function SearchContent({ search }: { search: PlaceSearch }): ReactElement {
+export function SearchContent({ search, onNewSearch }: SearchResultsProps): ReactElement {
   const { input } = search;
   switch (input.kind) {
     case 'empty':
@@ -34,7 +33,7 @@ export function SearchContent({ search }: { search: PlaceSearch }): ReactElement
         </>
       );
     case 'query':
-      return <SearchResults search={search} />;
+      return <SearchResults search={search} onNewSearch={onNewSearch} />;
     case 'coordinates':
       return (
         <PlaceList

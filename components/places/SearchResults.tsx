@@ -15,8 +15,13 @@ function formatResultCount(resultCount: number): string {
   return resultCount === 1 ? '1 result' : `${resultCount} results`;
 }
 
-export function SearchResults({ search }: { search: PlaceSearch }): ReactElement {
-  const { requestState: state, changeText, openResult } = search;
+export interface SearchResultsProps {
+  search: PlaceSearch;
+  onNewSearch: () => void;
+}
+
+export function SearchResults({ search, onNewSearch }: SearchResultsProps): ReactElement {
+  const { requestState: state, openResult } = search;
   useAnnouncement(state.status === 'ok' ? formatResultCount(state.places.length) : null);
 
   switch (state.status) {
@@ -28,7 +33,7 @@ export function SearchResults({ search }: { search: PlaceSearch }): ReactElement
     case 'error':
       return (
         <FailureState failure={state} texts={SEARCH_FAILURE_TEXTS}>
-          <Button label="New search" icon="search" onPress={() => changeText('')} />
+          <Button label="New search" icon="search" onPress={onNewSearch} />
         </FailureState>
       );
     case 'ok':

@@ -36,12 +36,14 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const contentColor = CONTENT_COLORS[variant];
+  // A translucent primary fill would still be the most prominent element on the screen.
+  const appearance = variant === 'primary' && touchableProps.disabled ? 'secondary' : variant;
+  const contentColor = CONTENT_COLORS[appearance];
   return (
     <Touchable
       aria-label={label}
       {...touchableProps}
-      style={[styles.button, styles[shape], styles[variant], style]}
+      style={[styles.button, styles[shape], styles[appearance], style]}
     >
       {icon && <Icon name={icon} size={18} color={contentColor} />}
       <AppText variant="label" color={contentColor} {...labelProps} style={styles.label}>

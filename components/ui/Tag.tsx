@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: RADII.pill,
   },
-  label: { flexShrink: 1 },
+  label: { minWidth: 0, flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SCREEN_GUTTER, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
@@ -13,22 +14,23 @@ import { Icon } from './Icon';
 import { SlideIn } from './SlideIn';
 
 /**
- * Shows the current toast above the tab bar or the keyboard. A native modal covers the root host,
- * so a modal that shows toasts must render its own.
+ * Shows the current toast above the tab bar, or at the top while the keyboard is open, where it
+ * cannot cover a result. A native modal covers this host, so it would need one of its own.
  */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const toast = useVisibleToast();
   const tabBarInset = useTabBarInset();
-  const bottomInset = useKeyboardHeight() > 0 ? 0 : tabBarInset;
+  const statusBarInset = useSafeAreaInsets().top;
+  const position = useKeyboardHeight() > 0 ? { top: statusBarInset } : { bottom: tabBarInset };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.host}>
-      {toast && <ToastCard key={toast.message} toast={toast} bottomInset={bottomInset} />}
-    </KeyboardAvoidingView>
+    <View style={[styles.host, position]}>
+      {toast && <ToastCard key={toast.message} toast={toast} />}
+    </View>
   );
 }
 
-function ToastCard({ toast, bottomInset }: { toast: Toast; bottomInset: number }): ReactElement {
+function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const { dismissToast } = useToast();
   const { message, icon, onUndo } = toast;
@@ -38,13 +40,7 @@ function ToastCard({ toast, bottomInset }: { toast: Toast; bottomInset: number }
   }, [toast]);
 
   return (
-    <SlideIn
-      style={[
-        styles.toast,
-        !onUndo && styles.passiveToast,
-        { marginBottom: bottomInset + SPACING.md },
-      ]}
-    >
+    <SlideIn style={[styles.toast, !onUndo && styles.passiveToast]}>
       <Icon name={icon} color="textInverse" />
       <AppText color="textInverse" style={styles.message}>
         {message}
@@ -64,9 +60,10 @@ function ToastCard({ toast, bottomInset }: { toast: Toast; bottomInset: number }
 
 const useStyles = createThemedStyles((colors) => ({
   host: {
-    ...StyleSheet.absoluteFill,
-    justifyContent: 'flex-end',
-    paddingHorizontal: SCREEN_GUTTER,
+    position: 'absolute',
+    left: SCREEN_GUTTER,
+    right: SCREEN_GUTTER,
+    paddingVertical: SPACING.md,
     pointerEvents: 'box-none',
   },
   toast: {

@@ -28,7 +28,6 @@ export { groupThousands } from './formatNumber';
 export { formatPointsAsCsv } from './formatPointsAsCsv';
 export {
   type Axis,
-  convertToDegrees,
   convertToRadians,
   type GeoPoint,
   isGeoPoint,

@@ -10,4 +10,3 @@ export {
   projectToWorld,
   unprojectFromWorld,
 } from './webMercator';
-export type { WorldPoint } from './webMercator';

@@ -61,3 +61,15 @@ test("a pin's address opens Place Detail, which returns to Map", async ({ page }
   await expect(getButton(page, 'Remove pin')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Eiffel Tower' })).toBeVisible();
 });
+
+test('"New search" clears and focuses the field', async ({ page }) => {
+  await page.goto('/?places=empty');
+  await pressTab(page, 'Places');
+  await page.getByRole('searchbox').fill('Atlantis');
+  await page.getByRole('searchbox').blur();
+
+  await pressButton(page, 'New search');
+  await page.keyboard.type('Li');
+
+  await expect(page.getByRole('searchbox')).toHaveValue('Li');
+});
