@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RADII, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
@@ -13,9 +13,13 @@ interface SearchFieldProps extends AppTextInputProps {
   onChangeText: (text: string) => void;
 }
 
+/** Above this font scale, the longest label no longer fits a 360-point screen. */
+const MAX_FULL_PLACEHOLDER_FONT_SCALE = 1.25;
+
 /** The search field under a screen's header. `label` is also its placeholder. */
 export function SearchField(inputProps: SearchFieldProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { label, value, onChangeText } = inputProps;
   return (
     <View style={styles.field}>
@@ -24,7 +28,7 @@ export function SearchField(inputProps: SearchFieldProps): ReactElement {
         role="searchbox"
         variant="body"
         autoCapitalize="none"
-        placeholder={label}
+        placeholder={fontScale > MAX_FULL_PLACEHOLDER_FONT_SCALE ? 'Search' : label}
         returnKeyType="search"
         {...inputProps}
         style={styles.input}

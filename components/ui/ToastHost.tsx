@@ -24,7 +24,7 @@ export function ToastHost(): ReactElement {
   const statusBarInset = useSafeAreaInsets().top;
   const position = useKeyboardHeight() > 0 ? { top: statusBarInset } : { bottom: tabBarInset };
   return (
-    <View style={[styles.host, position]}>
+    <View testID="toast-host" style={[styles.host, position]}>
       {toast && <ToastCard key={toast.message} toast={toast} />}
     </View>
   );
