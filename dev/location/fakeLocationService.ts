@@ -31,13 +31,15 @@ export function createFakeLocationService(
   };
   const remainingAnswers = [...promptAnswers];
   const listeners = new Set<WatchListener>();
+  let startedWatchCount = 0;
 
   function watchPosition(listener: WatchListener): () => void {
+    const watchIndex = startedWatchCount++;
     let timeoutId = setTimeout(() => reportUpdate(0), 0);
 
     function reportUpdate(elapsedSeconds: number): void {
       timeoutId = setTimeout(() => reportUpdate(elapsedSeconds + 1), UPDATE_INTERVAL_MS);
-      notifyListener(listener, createUpdate(elapsedSeconds));
+      notifyListener(listener, createUpdate(elapsedSeconds, watchIndex));
     }
 
     listeners.add(listener);

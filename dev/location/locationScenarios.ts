@@ -10,6 +10,7 @@ export const LOCATION_SCENARIOS = [
   'unknown-accuracy',
   'stale',
   'no-fix',
+  'signal-lost',
   'watch-error',
   'denied',
   'denied-can-ask',
@@ -22,8 +23,8 @@ interface ScenarioConfig {
   areServicesEnabled: boolean;
   /** The answers to successive prompts. Further requests leave the permission unchanged. */
   promptAnswers: readonly LocationPermission[];
-  /** Returns what a watch reports `elapsedSeconds` after its start; null reports nothing. */
-  createUpdate: (elapsedSeconds: number) => Fix | Error | null;
+  /** What watch number `watchIndex` reports `elapsedSeconds` after its start; null is nothing. */
+  createUpdate: (elapsedSeconds: number, watchIndex: number) => Fix | Error | null;
 }
 
 const START_POINT = { lat: 48.8584, lon: 2.2945 };
@@ -60,6 +61,9 @@ const CONFIG_OVERRIDES: Record<LocationScenario, Partial<ScenarioConfig>> = {
       elapsedSeconds === 0 ? createFix({ timestamp: Date.now() - CACHED_FIX_AGE_MS }) : null,
   },
   'no-fix': { createUpdate: () => null },
+  'signal-lost': {
+    createUpdate: (_elapsedSeconds, watchIndex) => (watchIndex === 0 ? createFix() : null),
+  },
   'watch-error': {
     createUpdate: (elapsedSeconds) =>
       elapsedSeconds === 0 ? createFix() : new Error('The watch-error scenario ended the watch.'),

@@ -56,3 +56,13 @@ test('Map without a fix', async ({ page }) => {
   await page.getByText('Waiting for GPS').waitFor();
   await captureScreen(page, 'map-waiting');
 });
+
+test('Map without a fix on a second visit', async ({ page }) => {
+  await openPreview(page, 'location=signal-lost');
+  await pressTab(page, 'Map');
+  await page.getByText('Live position').waitFor();
+  await pressTab(page, 'Convert');
+  await pressTab(page, 'Map');
+  await page.getByText('Waiting for GPS').waitFor();
+  await captureScreen(page, 'map-signal-lost');
+});
